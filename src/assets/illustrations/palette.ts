@@ -1,0 +1,48 @@
+import type { LinearGradientPaint } from './layers';
+
+/** Illustration colors. The skin is lilac so that the head implies no ethnicity. */
+export const palette = {
+  pink: '#FF6B9D',
+  orange: '#FF6B35',
+  violet: '#AE55F3',
+  gold: '#FFD700',
+  peach: '#FFB68F',
+  cream: '#FFF3EA',
+  creamShade: '#EBCFD0',
+  white: '#FFFFFF',
+  ink: '#2A1438',
+  skin: '#E6CDF2',
+  skinShade: '#CFA9E6',
+  skinShadow: '#B488D4',
+  skinLine: '#7A4A9E',
+  lip: '#D49AD0',
+  upperLip: '#BC7DBE',
+  hair: '#2A1438',
+  hairShadow: '#190A24',
+  hairMidtone: '#45255C',
+  hairStrand: '#6E4590',
+  blush: '#FF4F8B',
+  bronze: '#B0603F',
+  lipstick: '#E5194B',
+  lipstickShade: '#B80F3C',
+  brass: '#B9791A',
+  steel: '#5B5670',
+  tortoise: '#5A2A1C',
+  wine: '#8A1245',
+  rose: '#D93A76',
+  night: '#1F1627',
+  plum: '#33223F',
+  plumLight: '#4D3560',
+} as const;
+
+function createDiagonalGradient(from: string, to: string): LinearGradientPaint {
+  return { kind: 'linear', from, to, start: [0, 0], end: [1, 1] };
+}
+
+export const gradients = {
+  brand: createDiagonalGradient(palette.pink, palette.orange),
+  amber: createDiagonalGradient('#FFB054', palette.orange),
+  orchid: createDiagonalGradient(palette.violet, palette.pink),
+  coral: createDiagonalGradient('#FF9A76', '#F2569B'),
+  dusk: createDiagonalGradient(palette.plumLight, palette.night),
+} as const;
