@@ -110,9 +110,6 @@ func calculateSimilarityPenalty(featured []candidate, next candidate) float64 {
 			penalty += repeatedLengthPenalty
 		}
 	}
-	if len(featured) < featuredCount-1 {
-		return penalty
-	}
 	for _, texture := range listHairTextures() {
 		suitsTexture := func(hairstyle candidate) bool { return hairstyle.Tags.suitsTexture(texture) }
 		if !suitsTexture(next) && !slices.ContainsFunc(featured, suitsTexture) {

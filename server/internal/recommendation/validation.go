@@ -3,13 +3,12 @@ package recommendation
 import (
 	"errors"
 	"fmt"
-	"slices"
 
 	"ovalo.app/server/internal/face"
 )
 
-// minHairstylesPerTexture is the number of hairstyles that the app shows for any style profile.
-const minHairstylesPerTexture = 4
+// minHairstyleMatchCount is the minimum for each combination of shape, texture and length.
+const minHairstyleMatchCount = 4
 
 func validateShapeReferences(entry *entry) error {
 	for _, shape := range entry.BestFor {
@@ -70,17 +69,18 @@ func validateItemCounts(catalog *Catalog, shape face.Shape) error {
 
 func validateHairCoverage(catalog *Catalog, shape face.Shape) error {
 	var errs []error
+	hairstyles := catalog.ListItemsForShape(shape, Hair)
 	for _, texture := range listHairTextures() {
-		hairstyles := slices.DeleteFunc(catalog.ListItemsForShape(shape, Hair), func(item Item) bool {
-			return !item.Tags.suitsTexture(texture)
-		})
-		if len(hairstyles) < minHairstylesPerTexture {
-			errs = append(errs, fmt.Errorf(
-				"shape %s has %d %s hairstyles, expected at least %d", shape, len(hairstyles), texture, minHairstylesPerTexture))
-		}
 		for _, length := range listHairLengths() {
-			if !slices.ContainsFunc(hairstyles, func(item Item) bool { return item.Tags.suitsLength(length) }) {
-				errs = append(errs, fmt.Errorf("shape %s has no %s, %s hairstyle", shape, length, texture))
+			matchCount := 0
+			for _, hairstyle := range hairstyles {
+				if hairstyle.Tags.suitsTexture(texture) && hairstyle.Tags.suitsLength(length) {
+					matchCount++
+				}
+			}
+			if matchCount < minHairstyleMatchCount {
+				errs = append(errs, fmt.Errorf("shape %s has %d %s, %s hairstyles, expected at least %d",
+					shape, matchCount, length, texture, minHairstyleMatchCount))
 			}
 		}
 	}

@@ -16,7 +16,7 @@ reasons:
 adjustments:
   long-face: brush the waves out wide
   short-face: lift the root at the part
-  angular-jaw: place the first full wave at jaw level
+  angular-jaw: keep the waves large and loose
 detail:
   - heading: What to ask for
     paragraphs:
