@@ -1,7 +1,15 @@
-const { transformIgnorePatterns } = require('jest-expo/jest-preset');
+const { transform, transformIgnorePatterns } = require('jest-expo/jest-preset');
 
 // These packages resolve to ES modules on React Native, so Babel has to transform them too.
-const esModulePackages = ['@reduxjs', 'immer', 'react-redux', '@bam.tech', '@notifee'];
+const esModulePackages = [
+  '@reduxjs',
+  'immer',
+  'react-redux',
+  '@bam.tech',
+  'd3-',
+  'react-error-boundary',
+  '@notifee',
+];
 const [ignoredPackagesPattern, ...otherIgnorePatterns] = transformIgnorePatterns;
 
 module.exports = {
@@ -11,6 +19,7 @@ module.exports = {
   setupFilesAfterEnv: ['<rootDir>/jest.setup.js'],
   testMatch: ['**/*.test.ts?(x)'],
   modulePathIgnorePatterns: ['<rootDir>/(android|build|ios|server)/'],
+  transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
   transformIgnorePatterns: [
     ignoredPackagesPattern.replace('(?!(', `(?!(${esModulePackages.join('|')}|`),
     ...otherIgnorePatterns,

@@ -1,0 +1,9 @@
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+
+import { App } from '../../App';
+import { createPreviewServices } from './createPreviewServices';
+
+void createPreviewServices(window.previewOptions ?? {}).then(services => {
+  registerRootComponent(() => createElement(App, { services }));
+});

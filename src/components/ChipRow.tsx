@@ -1,0 +1,29 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { spacing } from '../config/theme';
+
+interface ChipRowProps {
+  children: ReactNode;
+  /** The horizontal padding of the parent, which the row scrolls across. */
+  parentPadding?: number;
+}
+
+export function ChipRow({ children, parentPadding = spacing.screen }: ChipRowProps): ReactElement {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={[styles.scroll, { marginHorizontal: -parentPadding }]}
+      contentContainerStyle={[styles.content, { paddingHorizontal: parentPadding }]}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  scroll: { flexGrow: 0, flexShrink: 0 },
+  content: { gap: spacing.sm },
+});

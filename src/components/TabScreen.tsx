@@ -1,0 +1,61 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { spacing } from '../config/theme';
+import { useTabBarLayout } from '../hooks/useTabBarLayout';
+import { AppText } from './AppText';
+import { screenStyles } from './screenStyles';
+
+interface TabScreenProps {
+  title: string;
+  children: ReactNode;
+  titleIcon?: ReactNode;
+  headerAction?: ReactNode;
+  /** False when `children` is a list; it then applies `useTabBarLayout` itself. */
+  isScrollable?: boolean;
+}
+
+/** The frame of a tab: a large title, and content that scrolls clear of the tab capsule. */
+export function TabScreen({
+  title,
+  children,
+  titleIcon,
+  headerAction,
+  isScrollable = true,
+}: TabScreenProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const { contentPadding } = useTabBarLayout();
+  return (
+    <View style={[screenStyles.root, { paddingTop: insets.top }]}>
+      <View style={styles.header}>
+        {titleIcon}
+        <AppText variant="headline" role="heading" style={styles.title}>
+          {title}
+        </AppText>
+        {headerAction}
+      </View>
+      {isScrollable ? (
+        <ScrollView
+          contentContainerStyle={[screenStyles.content, { paddingBottom: contentPadding }]}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        children
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    minHeight: 60,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.screen,
+    paddingVertical: spacing.sm,
+  },
+  title: { flexGrow: 1 },
+});

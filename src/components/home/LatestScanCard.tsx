@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { SCORE_LABELS, SHAPE_LABELS } from '../../config/labels';
+import { colors, gradients, spacing } from '../../config/theme';
+import type { Scan } from '../../types/scan';
+import { formatDate } from '../../utils/format';
+import { AppText } from '../AppText';
+import { Card } from '../Card';
+import { FrequentShapeRow } from '../FrequentShapeRow';
+import { GradientFill } from '../GradientFill';
+import { Icon } from '../Icon';
+import { ProgressRing } from '../ProgressRing';
+import { ScanThumbnail } from '../ScanThumbnail';
+import { Touchable } from '../Touchable';
+
+const NARROW_SCREEN_WIDTH = 360;
+
+interface LatestScanCardProps {
+  scan: Scan;
+  onPress: () => void;
+}
+
+export function LatestScanCard({ scan, onPress }: LatestScanCardProps): ReactElement {
+  const { width } = useWindowDimensions();
+  const isNarrow = width < NARROW_SCREEN_WIDTH;
+  const shapeLabel = SHAPE_LABELS[scan.faceShape];
+  return (
+    <Card style={styles.card}>
+      <GradientFill colors={gradients.glow} direction="diagonal" />
+      <Touchable
+        aria-label={`Latest result: ${shapeLabel}, Overall ${scan.scores.overall}`}
+        onPress={onPress}
+        style={styles.row}
+      >
+        <ScanThumbnail scan={scan} size={Math.round(width * (isNarrow ? 0.34 : 0.37))} hasOutline />
+        <View style={styles.summary}>
+          <View>
+            <AppText variant="caption">{formatDate(scan.createdAt)}</AppText>
+            <AppText
+              variant={isNarrow ? 'headline' : 'display'}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+            >
+              {shapeLabel}
+            </AppText>
+          </View>
+          <View style={styles.score}>
+            <ProgressRing percent={scan.scores.overall} size={isNarrow ? 46 : 56} />
+            <AppText variant="label" color="textBody" style={styles.scoreLabel}>
+              {SCORE_LABELS.overall}
+            </AppText>
+            {!isNarrow && <Icon name="chevron-right" color="textMuted" />}
+          </View>
+        </View>
+      </Touchable>
+      <FrequentShapeRow />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { borderColor: colors.accentBorder },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  summary: { flex: 1, gap: spacing.md },
+  score: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  scoreLabel: { flexGrow: 1 },
+});

@@ -1,0 +1,3 @@
+export function TodayHabitsSection(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const planSlice = createSlice({ name: 'plan', initialState: {}, reducers: {} });

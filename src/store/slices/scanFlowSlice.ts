@@ -1,0 +1,3 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const scanFlowSlice = createSlice({ name: 'scanFlow', initialState: {}, reducers: {} });

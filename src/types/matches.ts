@@ -1,0 +1,12 @@
+import type { ApiSchemas } from './api';
+
+export type Category = ApiSchemas['Category'];
+export type Recommendation = ApiSchemas['Recommendation'];
+export type StyleToAvoid = ApiSchemas['StyleToAvoid'];
+
+/** The matches of one scan. They are stored apart from it and loaded on demand. */
+export interface ScanMatches {
+  scanId: string;
+  recommendations: Recommendation[];
+  stylesToAvoid: StyleToAvoid[];
+}

@@ -1,0 +1,4 @@
+export type ProgramKind = 'skincare' | 'hair' | 'jawline' | 'style';
+
+/** Everything that the Plan stores. */
+export type StoredPlan = Record<string, never>;

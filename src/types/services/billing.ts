@@ -1,0 +1,5 @@
+import type { Entitlement } from '../billing';
+
+export interface Billing {
+  getEntitlement(): Promise<Entitlement>;
+}

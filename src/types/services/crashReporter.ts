@@ -1,0 +1,5 @@
+export interface CrashReporter {
+  reportError(error: unknown): void;
+  /** Records a breadcrumb. Both arguments are constants, never user data. */
+  recordFailedCall(operation: string, code: string): void;
+}

@@ -1,0 +1,5 @@
+import type { StoredPlan } from '../plan';
+
+export interface PlanRepository {
+  load(): Promise<StoredPlan>;
+}
