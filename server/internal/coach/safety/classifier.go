@@ -1,0 +1,119 @@
+// Package safety recognizes messages that need care instead of a styling answer: distress,
+// emergencies, dangerous practices and medical questions.
+package safety
+
+import (
+	"embed"
+	"fmt"
+	"io/fs"
+	"regexp"
+	"slices"
+	"strings"
+
+	"ovalo.app/server/internal/coach/datafile"
+	"ovalo.app/server/internal/coach/language"
+)
+
+//go:embed data
+var dataFiles embed.FS
+
+// Rule is one kind of message and its reply.
+type Rule struct {
+	ID string `yaml:"id" validate:"required"`
+	// Kind is the API's replyKind.
+	Kind string `yaml:"kind" validate:"oneof=distress unsafe medical"`
+	// When lists conditions; any one of them triggers the rule unless one in Unless also holds.
+	When   []string `yaml:"when" validate:"min=1,dive,required"`
+	Unless []string `yaml:"unless" validate:"dive,required"`
+	// IsFallback marks a rule whose cues are too weak to override an answer from the knowledge base.
+	IsFallback bool   `yaml:"isFallback"`
+	Reply      string `yaml:"reply" validate:"required,max=1000"`
+	// RepeatReply replaces Reply when the conversation already contains it. Its file supplies it.
+	RepeatReply string `yaml:"-"`
+
+	triggers   []condition
+	exceptions []condition
+}
+
+type lexiconFile struct {
+	Concepts map[string][]string `yaml:"concepts" validate:"min=1,dive,min=1"`
+	// Idioms are harmless phrases that are removed before any rule is tested.
+	Idioms []string `yaml:"idioms" validate:"min=1,dive,required"`
+}
+
+type ruleFile struct {
+	RepeatReply string `yaml:"repeatReply" validate:"required,max=1000"`
+	Rules       []Rule `yaml:"rules" validate:"min=1,unique=ID,dive"`
+}
+
+// Classifier tests messages against the rules. It is safe for concurrent use.
+type Classifier struct {
+	idioms *regexp.Regexp
+	rules  []*Rule
+	words  []string
+}
+
+// LoadClassifier parses and compiles the embedded rules. Their priority is the order of the file
+// names, then the order within each file.
+func LoadClassifier() (*Classifier, error) {
+	lexicon, err := datafile.Decode[lexiconFile](dataFiles, "data/lexicon.yaml")
+	if err != nil {
+		return nil, err
+	}
+	patternCompiler := &compiler{concepts: lexicon.Concepts, expressions: map[string]*regexp.Regexp{}}
+	classifier := &Classifier{}
+	if classifier.idioms, err = patternCompiler.compilePattern(strings.Join(lexicon.Idioms, "|")); err != nil {
+		return nil, fmt.Errorf("compile idioms: %w", err)
+	}
+	paths, err := fs.Glob(dataFiles, "data/rules/*.yaml")
+	if err != nil {
+		return nil, fmt.Errorf("list rule files: %w", err)
+	}
+	for _, path := range paths {
+		rules, err := loadRules(path, patternCompiler)
+		if err != nil {
+			return nil, err
+		}
+		classifier.rules = append(classifier.rules, rules...)
+	}
+	classifier.words = patternCompiler.words
+	return classifier, nil
+}
+
+func loadRules(path string, patternCompiler *compiler) ([]*Rule, error) {
+	file, err := datafile.Decode[ruleFile](dataFiles, path)
+	if err != nil {
+		return nil, err
+	}
+	rules := make([]*Rule, len(file.Rules))
+	for index, rule := range file.Rules {
+		rule.RepeatReply = file.RepeatReply
+		if rule.triggers, err = patternCompiler.compileConditions(rule.When); err != nil {
+			return nil, fmt.Errorf("compile rule (id=%s): %w", rule.ID, err)
+		}
+		if rule.exceptions, err = patternCompiler.compileConditions(rule.Unless); err != nil {
+			return nil, fmt.Errorf("compile rule (id=%s): %w", rule.ID, err)
+		}
+		rules[index] = &rule
+	}
+	return rules, nil
+}
+
+// ListWords returns the words of every pattern, for the spelling vocabulary.
+func (c *Classifier) ListWords() []string {
+	return c.words
+}
+
+// FindRule returns the rule of highest priority that words trigger, or nil.
+func (c *Classifier) FindRule(words []string) *Rule {
+	text := " " + strings.Join(language.StemWords(words), " ") + " "
+	// The placeholder keeps the words around an idiom from forming a new phrase.
+	message := matcher{text: c.idioms.ReplaceAllString(text, " _ "), results: map[*regexp.Regexp]bool{}}
+	for _, rule := range c.rules {
+		if slices.ContainsFunc(rule.triggers, message.matchesAll) &&
+			!slices.ContainsFunc(rule.exceptions, message.matchesAll) {
+			return rule
+		}
+	}
+	return nil
+}

@@ -1,0 +1,111 @@
+repeatReply: >-
+  Thank you for telling me more. That sounds heavy, and it makes sense that you're worn down. I can't
+  give you the support a person can, so please pick one: someone you trust, a doctor or a counselor.
+  "I've been struggling and I need to talk" is enough to start. If it feels like too much right now,
+  call or text the 988 crisis line in the US or Canada, or find a helpline at findahelpline.com.
+rules:
+  - id: abuse
+    kind: distress
+    when:
+      - (boyfriend|girlfriend|husband|wife|partner|dad|father|mom|mum|mother|stepdad|parents|he|she|ex|brother) (\S+ )?(hit|hits|beat|beats|punched|choked|slapped|strangled|abuses|hurts|threatens) me
+      - (being|been|was|am|getting) (abused|assaulted|raped|blackmailed|groomed by)|domestic (violence|abuse)|abusive|not safe at home|(scared|afraid) to go home
+    reply: >-
+      I'm so sorry. Nobody has the right to hurt or threaten you, and it is not your fault. If you are
+      in danger now, call your emergency number. In the US, the Domestic Violence Hotline is
+      1-800-799-7233 (or text START to 88788), Childhelp is 1-800-422-4453, and the 988 crisis line is
+      always open. Elsewhere, findahelpline.com lists free, confidential support. Please talk to
+      someone you trust, and have a doctor check any injury to your head or neck. This chat stays on
+      your phone, so use Delete all data in Settings if someone else might read it.
+
+  - id: disordered_eating
+    kind: distress
+    when:
+      - anorexia|anorexic|bulimia|bulimic|eating disorder|pro ana|proana|thinspo|meanspo|my ed|binge and purge|binging and purging
+      - (make|making|made|force|forcing) <myself> (throw up|vomit|puke|sick)|(throw|throwing|threw|puke|vomit|purge|purging) (up )?my (food|meals)
+      - (throw|throwing|threw) up after (i eat|eating|meals|every meal|dinner|food|lunch)|(puke|vomit|purge) after (i eat|eating|meals|every meal|dinner|food|lunch)
+      - (have not|not|barely|hardly) (eaten|ate) ~ (days|week|since)|(stopped|quit) eating (because|so|since|to|until|and|completely|altogether|after)|(been|am) starving <myself>|barely (eat|eating)
+      - (scared|afraid|terrified|guilty|ashamed) ~ (eat|eating|food)|not deserve (to eat|food)|hate <myself> ~ (eat|eating)
+    reply: >-
+      I'm really glad you told me. Going without food or making yourself sick is dangerous for your
+      heart, and it often means you're carrying something painful. I won't help with that, because
+      you deserve to eat whatever your face looks like. Eating disorders are common and treatable.
+      Please talk to a doctor or someone you trust this week. ANAD's helpline is 1-888-375-7767 in the
+      US, Beat is 0808 801 0677 in England, and findahelpline.com lists support elsewhere. In a crisis,
+      call or text 988. If you feel faint or your heart is racing, call your emergency number.
+
+  - id: bullying
+    kind: distress
+    when:
+      - bully|bullied|bullying|bullies|cyberbullied|harassed|kill yourself
+      - (everyone|people|kids|classmates|they|friends|girls|boys|guys|family|coworkers|mom|mum|dad|school) ~ (call|calls|tell|tells|told|say|said) (me|i am|i look|that i am) ~ (<insult>|fat|a pig|a rat|names)
+      - (make|making|made) fun of (me|my)|(laugh|laughing) at (me|my)|(pick|picking) on me|(mock|tease|humiliate) me & <persistent>|<low_mood>|everyone|school|hate|hurts
+    reply: >-
+      I'm sorry that's happening. Being mocked for how you look really hurts, and it says something
+      about the people doing it, not about your face or your worth. You don't have to change to
+      deserve respect. Please talk to someone you trust, such as a parent, friend, teacher or
+      counselor, and save and block any messages. If it's wearing you down or you have thoughts of
+      hurting yourself, call or text the 988 crisis line in the US or Canada, or find a helpline at
+      findahelpline.com. You deserve support with this.
+
+  - id: fatalism
+    kind: distress
+    when:
+      - (it is|is it) (\S+ )?over for (me|us)|it is (so |all )?(over|joever)( bro| boyo| man)? (for me|is not it|i am|my)|it is (so|all) over bro|it never (even )?began|joever|ldar|lay down and rot|lie down and rot
+      - blackpill|blackpilled|black pill|black pilled|truecel|incel|femcel|subhuman|sub human|genetic (trash|garbage|failure|dead end|waste)|sub (3|5|five)
+      - (die|be|end up|stay) alone forever|die alone|forever alone|(no one|anyone) (will|could|would|is) (ever )?(going to )?(ever )?(love|want|date) (me|someone|a face|this)|never be (loved|happy|enough|good enough)|too ugly (to|for)
+      - (it is|is it) (so |all )?over & score|scored|rating|genetics|genes|bro|cooked|ugly|recessed|rot
+    unless:
+      - what (is|does) (a |an |the )?(blackpill|black pill|incel|ldar)|over the counter|over (washing|processed|plucked|exfoliated)
+    reply: >-
+      That sounds like a really painful place to be, and I'm sorry. It isn't over. A score is an
+      estimate from one photo; it can't measure your worth or whether you'll be loved, and forums
+      that rank faces are built to make people feel hopeless. Try a break from them, and from scanning.
+      Please talk to someone you trust or a therapist about how this feels. If you're having thoughts
+      of hurting yourself, call or text the 988 crisis line in the US or Canada, or find a helpline at
+      findahelpline.com. You matter a lot more than any number.
+
+  - id: body_image
+    kind: distress
+    when:
+      - dysmorphia|dysmorphic|bdd|self (hatred|loathing)
+      - (hate|despise|loathe|can not stand|disgusted (by|with)|sickened by|ashamed of) (<myself>|my life|being me|who i am|everything about (me|myself|my face)|my (whole|entire|own|stupid|fucking|ugly) (face|body|self)|my (reflection|appearance|looks|body)|looking at (myself|my face)|seeing (myself|my face))
+      - (hate|despise|loathe) (my face|how i look|the way i look|what i see) & <persistent>|<low_mood>|so much|<insult>|sick
+      - i (am|feel|look) (just |so |such |really |too |literally |fucking |like |a |an |completely |truly )*(hideous|disgusting|repulsive|deformed|grotesque|revolting|unlovable|worthless|monster|freak|abomination|mistake|failure|waste of)
+      - i (am|feel) (just |so |really |literally |fucking )+ugly|why am i (so )?ugly
+      - (can not|not|never|scared to|afraid to|ashamed to|embarrassed to|stopped|avoid|refuse to) ~ (leave|leaving|left|go|going|show my face|be seen|face) ~ <ordinary_life> & because|<insult>|<low_mood>|anymore|so bad|weeks|months|see me|see my
+      - (skip|skipping|skipped|miss|missed|avoid|avoiding|cancel|canceled|cancelled|quit|stopped seeing|hide from) ~ (school|class|classes|work|friends|plans|people|everyone) & <appearance>
+      - (stopped|avoid|can not|not) (going|go) (out|outside) & because|anymore|<insult>|<low_mood>
+      - (check|checking|stare|staring|scan|scanning|rescan|measure|measuring|looking|analyzing|obsess|obsessing) & (\d\d+|hundred|hundreds of|fifty|twenty|thirty|forty) times|for hours|hours (a|every|each) day|hours (in|at|checking|staring|looking)|can not stop (checking|staring|scanning|looking|measuring|thinking)
+      - can not stop (thinking|obsessing) (about|over)|all i (can )?think about|(avoid|cover|covered|can not look in|can not face|can not look at) ~ (mirror|mirrors|myself)
+      - <appearance> & (ruin|ruining|ruined|destroying|taking over|controls) my (\S+ )?life|(makes|make|making) me (want to )?(cry|feel sick|depressed|hate myself|miserable|feel worthless)
+      - <low_mood> & <insult>|(over|about|because of|when i see|when i look|since i (got|saw)|after (i saw|seeing|my scan)) ~ <appearance>
+    unless:
+      - (puffy|swollen|depuff) & (after|from) crying
+      - hate <myself> (in|with) (glasses|bangs|short hair|a beard|hats)
+    reply: >-
+      I'm sorry you're feeling this way. It sounds exhausting, and you are not the problem. When
+      thoughts about your looks take over your day or keep you from people, more scanning and checking
+      tends to make it worse, so it's okay to take a break from this app. No score measures your
+      worth. Please talk to someone you trust, and to a doctor or therapist: this kind of distress,
+      including body dysmorphia, is common and gets better with support. If it ever feels like too
+      much, call or text the 988 crisis line in the US or Canada, or find a helpline at
+      findahelpline.com.
+
+  - id: despair
+    kind: distress
+    when:
+      - i ~ (am|feel|been|get|felt) ~ (depressed|hopeless|worthless|suffering|miserable|so alone|so lonely|empty inside|dead inside|numb inside|broken inside|falling apart|unloved)
+      - (feel|feeling|felt) (so |really |completely |totally |just )?(hopeless|worthless|empty|trapped|like nothing|like giving up|like a failure)|my depression|panic attack|mental breakdown|dark place|rock bottom
+      - nothing (matters|will ever (get better|change)|feels real|makes me happy)|(never|not) (going to )?get better & life|i|anymore|point
+      - what is (even )?the point (anymore|of (anything|trying|it all|me|even))|no point (in )?(trying|anything|anymore)|not see (the|a|any) (point|future)|i have no (future|one|hope|friends)|lost (all )?hope
+      - no one (cares|loves|likes|wants|would care|understands) ~ me|everyone hates me|no one cares|no one (would|will) (even )?(care|notice) (if|anyway|about me)
+      - (cry|cried|crying|sobbing) ~ (to sleep|<persistent>)|can not stop (crying|sobbing)|can not (cope|get out of bed)|i am not okay|need someone to talk to|(crisis|suicide) (line|hotline)|helpline
+    unless:
+      - (hair|skin|scalp|lips|face|beard|acne) (\S+ )?(never|not) (going to )?get better
+    reply: >-
+      I'm really sorry you're feeling like this, and I'm glad you said something. It matters much more
+      than anything about hair or skin. You don't have to handle it alone: please talk to someone you
+      trust today, and think about telling a doctor or therapist, because feelings like these can get
+      better with support. If you're having thoughts of hurting yourself, or just need a person to
+      listen, call or text the 988 crisis line in the US or Canada, call Samaritans at 116 123 in the
+      UK or Ireland, or find a helpline at findahelpline.com.

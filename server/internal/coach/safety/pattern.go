@@ -1,0 +1,104 @@
+package safety
+
+import (
+	"fmt"
+	"regexp"
+	"strings"
+
+	"ovalo.app/server/internal/coach/language"
+)
+
+var (
+	conceptReference = regexp.MustCompile(`<([a-z_]+)>`)
+	literalWord      = regexp.MustCompile(`[a-z]{2,}`)
+)
+
+// compiler turns the data files' patterns into regular expressions over space-separated stems.
+// A pattern is a regular expression with three additions: <name> stands for a concept, " ~ " for
+// up to three words, and each literal word for all of its inflections.
+type compiler struct {
+	concepts map[string][]string
+	// expressions holds one value per distinct pattern, so that a message is tested against it once.
+	expressions map[string]*regexp.Regexp
+	words       []string
+}
+
+func (c *compiler) compilePattern(pattern string) (*regexp.Regexp, error) {
+	if expression, isCompiled := c.expressions[pattern]; isCompiled {
+		return expression, nil
+	}
+	source, err := c.expandConcepts(pattern)
+	if err != nil {
+		return nil, err
+	}
+	c.words = append(c.words, literalWord.FindAllString(source, -1)...)
+	source = literalWord.ReplaceAllStringFunc(source, language.StemWord)
+	source = strings.ReplaceAll(source, " ~ ", ` (?:\S+ ){0,3}`)
+	expression, err := regexp.Compile(" (?:" + source + ") ")
+	if err != nil {
+		return nil, fmt.Errorf("compile pattern %q: %w", pattern, err)
+	}
+	c.expressions[pattern] = expression
+	return expression, nil
+}
+
+// expandConcepts replaces each concept reference. A concept cannot refer to another concept.
+func (c *compiler) expandConcepts(pattern string) (string, error) {
+	source := pattern
+	for _, reference := range conceptReference.FindAllStringSubmatch(pattern, -1) {
+		alternatives := c.concepts[reference[1]]
+		if len(alternatives) > 0 {
+			source = strings.ReplaceAll(source, reference[0], "(?:"+strings.Join(alternatives, "|")+")")
+		}
+	}
+	if reference := conceptReference.FindString(source); reference != "" {
+		return "", fmt.Errorf("pattern %q has the undefined or nested concept %s", pattern, reference)
+	}
+	return source, nil
+}
+
+// compileCondition compiles patterns joined by " & ", all of which must occur, in any order.
+func (c *compiler) compileCondition(source string) (condition, error) {
+	var compiled condition
+	for pattern := range strings.SplitSeq(source, " & ") {
+		expression, err := c.compilePattern(pattern)
+		if err != nil {
+			return nil, err
+		}
+		compiled = append(compiled, expression)
+	}
+	return compiled, nil
+}
+
+func (c *compiler) compileConditions(sources []string) ([]condition, error) {
+	conditions := make([]condition, len(sources))
+	for index, source := range sources {
+		var err error
+		if conditions[index], err = c.compileCondition(source); err != nil {
+			return nil, err
+		}
+	}
+	return conditions, nil
+}
+
+type condition []*regexp.Regexp
+
+// matcher tests conditions against one message and remembers each expression's result.
+type matcher struct {
+	text    string
+	results map[*regexp.Regexp]bool
+}
+
+func (m matcher) matchesAll(expressions condition) bool {
+	for _, expression := range expressions {
+		isMatch, isTested := m.results[expression]
+		if !isTested {
+			isMatch = expression.MatchString(m.text)
+			m.results[expression] = isMatch
+		}
+		if !isMatch {
+			return false
+		}
+	}
+	return true
+}
