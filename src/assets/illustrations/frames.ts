@@ -1,6 +1,8 @@
+import type { FaceShape } from '../../types/scan';
+import { createSkullWarp, eyeLineY } from './faceOutlines';
 import { addMirror, closeSymmetrically } from './geometry/path';
 import { createEllipse } from './geometry/shapes';
-import { fillPath, strokePath, type Layer, type Paint } from './layers';
+import { fillPath, positionLayers, strokePath, type Layer, type Paint } from './layers';
 import { palette } from './palette';
 
 /** Frames are drawn with the origin midway between the pupils, which are this far apart. */
@@ -46,7 +48,7 @@ function drawNosePads(): Layer {
   return strokePath(addMirror('M4.6 2 L4 5.5'), palette.white, 1.1, 0.6);
 }
 
-export const frames: Record<string, () => Layer[]> = {
+export const frames = {
   'rectangle-frames': () =>
     drawFrame({
       lens: 'M8 -6.8 C15 -7.6 26 -7.6 33 -6.8 Q35.6 -6.4 35.4 -3.6 L34.6 5.4 Q34.2 9 30.6 9.3 C24 9.9 16 9.9 10 9.3 Q6.6 9 6 5.4 L4.8 -3.6 Q4.6 -6.4 8 -6.8 Z',
@@ -153,9 +155,9 @@ export const frames: Record<string, () => Layer[]> = {
   'rimless-frames': () =>
     drawFrame({
       lens: 'M11 -7 C17 -7.8 24 -7.8 29 -7 Q34.6 -6 34 -0.6 L33.4 4 Q32.6 10.4 26 10.6 L14 10.6 Q7.6 10.4 6.4 4 L5.6 -1 Q5 -6.2 11 -7 Z',
-      rimColor: palette.white,
-      rimWidth: 0.7,
-      rimOpacity: 0.9,
+      rimColor: palette.steel,
+      rimWidth: 0.5,
+      rimOpacity: 0.55,
       bridge: '',
       hinge: '',
       details: [
@@ -175,4 +177,12 @@ export const frames: Record<string, () => Layer[]> = {
       bridge: 'M-4.4 -3.6 Q0 -5.8 4.4 -3.6',
       hinge: 'M39 -6.6 L41.4 -6.6',
     }),
-};
+} satisfies Record<string, () => Layer[]>;
+
+export const framesById: Record<string, () => Layer[]> = frames;
+
+/** Draws a frame on the head, sized to the width of the face. */
+export function fitFrame(frame: Layer[], shape: FaceShape): Layer[] {
+  const [widthScale] = createSkullWarp(shape)([1, eyeLineY]);
+  return [positionLayers([0, eyeLineY + 0.6], widthScale * 0.98, frame)];
+}

@@ -3,7 +3,7 @@ import { createSkullWarp, getFaceOutline } from './faceOutlines';
 import { addMirror, closeSymmetrically, mapPath } from './geometry/path';
 import { createTaperedStroke } from './geometry/textures';
 import type { Hairstyle } from './hair/strands';
-import { clipLayers, fillPath, mapLayers, strokePath, type Layer } from './layers';
+import { clipLayers, fillPath, mapLayers, strokePath, type Layer, type PathLayer } from './layers';
 import { palette } from './palette';
 
 export interface HeadOptions {
@@ -19,7 +19,7 @@ export interface HeadOptions {
 
 export const browPath =
   'M7.6 85.2 C7.6 84 8.4 83.3 10 82.9 C14 81.9 18 81.4 21.5 81.8 C25 82.3 27.8 84 29.8 86.4 C27 84.9 24.4 84.1 21.4 84 C17 83.9 12.5 84.6 7.6 85.2 Z';
-export const eyePath = 'M8.8 95.4 C13 99.6 21.5 100.2 27.6 94.4';
+const eyePath = 'M8.8 95.4 C13 99.6 21.5 100.2 27.6 94.4';
 
 export function drawBrows(path: string = browPath): Layer[] {
   return [fillPath(addMirror(path), palette.ink)];
@@ -31,6 +31,24 @@ export function drawEyes(): Layer[] {
     fillPath(addMirror(eyelid), palette.skinShade, 0.6),
     fillPath(addMirror(createTaperedStroke(eyePath, 1.8)), palette.ink),
   ];
+}
+
+/** Draws the eye on the right of the picture. */
+export function drawOpenEye(): PathLayer[] {
+  const upperLid = 'M9.4 96.4 C12.6 90.6 22 89.6 27.4 95.2';
+  const eyeball = `${upperLid} C22.6 99.2 14 99.4 9.4 96.4 Z`;
+  const iris =
+    'M14.8 92.7 Q18 91.4 21.4 92.3 C22.8 95.4 21 98.2 18.1 98.2 C15.2 98.2 13.6 95.4 14.8 92.7 Z';
+  return [
+    fillPath(`${upperLid} C23 86.6 12 87.4 9.4 96.4 Z`, palette.skinShade),
+    fillPath(eyeball, palette.cream),
+    fillPath(iris, palette.hairMidtone),
+    fillPath(createTaperedStroke(upperLid, 1.8), palette.ink),
+  ];
+}
+
+export function drawOpenEyes(): Layer[] {
+  return drawOpenEye().map(layer => ({ ...layer, path: addMirror(layer.path) }));
 }
 
 export function drawNose(): Layer[] {
@@ -66,11 +84,11 @@ export function drawLips(
   ];
 }
 
-export function drawFeatures(): Layer[] {
-  return [...drawNose(), ...drawEyes(), ...drawBrows(), ...drawLips()];
+export function drawFeatures(eyes: Layer[] = drawEyes()): Layer[] {
+  return [...drawNose(), ...eyes, ...drawBrows(), ...drawLips()];
 }
 
-function drawTorso(shape: FaceShape): Layer[] {
+export function drawTorso(shape: FaceShape): Layer[] {
   const neck = closeSymmetrically(
     'M0 110 L21 110 C19.5 128 18.4 143 20 152 C21.4 159 27 163 36 167 L36 200 L0 200',
   );

@@ -1,7 +1,13 @@
 import type { FaceShape } from '../../types/scan';
-import { drawNeutralHair } from './hair/strands';
+import { beardsById, fitBeard } from './beards';
+import { createFaceWarp } from './faceWarp';
+import { fitFrame, framesById } from './frames';
+import { guideEmblemsById } from './guideEmblems';
+import { hairstylesById } from './hair';
+import { drawLowBun, drawNeutralHair } from './hair/neutralHair';
 import { drawHead } from './head';
 import type { Layer } from './layers';
+import { makeupLooksById } from './makeup';
 import { gradients } from './palette';
 import { drawTile, frameHead } from './tiles';
 
@@ -11,6 +17,37 @@ export function drawPlainHead(shape: FaceShape): Layer[] {
   ]);
 }
 
-export function drawMatch(_illustrationId: string, shape: FaceShape): Layer[] {
-  return drawPlainHead(shape);
+/** Draws the catalog item `illustrationId` on `shape`, or the plain head if the id is unknown. */
+export function drawMatch(illustrationId: string, shape: FaceShape): Layer[] {
+  const drawHairstyle = hairstylesById[illustrationId];
+  if (drawHairstyle) {
+    const hairstyle = drawHairstyle();
+    const [top, bottom] = hairstyle.visibleRange ?? [8, 176];
+    const head = drawHead({ shape, hairstyle });
+    return drawTile(gradients.brand, [frameHead((top + bottom) / 2, 200 / (bottom - top), head)]);
+  }
+
+  const drawBeard = beardsById[illustrationId];
+  if (drawBeard) {
+    const topLayers = fitBeard(drawBeard(), shape);
+    const head = drawHead({ shape, hairstyle: drawNeutralHair(), topLayers });
+    return drawTile(gradients.amber, [frameHead(102, 1.22, head)]);
+  }
+
+  const drawFrame = framesById[illustrationId];
+  if (drawFrame) {
+    const topLayers = fitFrame(drawFrame(), shape);
+    const head = drawHead({ shape, hairstyle: drawNeutralHair(), topLayers });
+    return drawTile(gradients.coral, [frameHead(92, 1.36, head)]);
+  }
+
+  const drawMakeup = makeupLooksById[illustrationId];
+  if (drawMakeup) {
+    const makeup = drawMakeup(createFaceWarp(shape));
+    const head = drawHead({ shape, hairstyle: drawLowBun(), ...makeup });
+    return drawTile(gradients.orchid, [frameHead(94, 1.4, head)]);
+  }
+
+  const drawEmblem = guideEmblemsById[illustrationId];
+  return drawEmblem ? drawTile(gradients.dusk, drawEmblem()) : drawPlainHead(shape);
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { frames } from '../../assets/illustrations/frames';
+import { framesById } from '../../assets/illustrations/frames';
 import { calculateFramePlacement } from '../../assets/illustrations/geometry/framePlacement';
 import { positionLayers } from '../../assets/illustrations/layers';
 import { Artwork } from './Artwork';
@@ -29,7 +29,7 @@ export function GlassesOverlay({
     [leftPupil.x * size, leftPupil.y * size],
     [rightPupil.x * size, rightPupil.y * size],
   );
-  const frame = frames[illustrationId]?.() ?? [];
+  const frame = framesById[illustrationId]?.() ?? [];
   return (
     <Artwork
       layers={[positionLayers(center, scale, frame, rotationDegrees)]}

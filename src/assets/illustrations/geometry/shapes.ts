@@ -1,4 +1,5 @@
 import { formatPoint, mapPath, type Point } from './path';
+import { repeatAlongPath } from './textures';
 
 /** Control point distance at which a cubic curve approximates a unit quarter circle. */
 const circleKappa = 0.5523;
@@ -34,6 +35,11 @@ export function createRectangle(
 export function createSparkle([x, y]: Point, radius: number): string {
   const unitSparkle = 'M0 -1 Q0.12 -0.12 1 0 Q0.12 0.12 0 1 Q-0.12 0.12 -1 0 Q-0.12 -0.12 0 -1 Z';
   return mapPath(unitSparkle, ([unitX, unitY]) => [x + unitX * radius, y + unitY * radius]);
+}
+
+/** Returns dots about `spacing` apart along one subpath. Stroke the result with round caps. */
+export function createDottedLine(path: string, spacing: number): string {
+  return repeatAlongPath(path, spacing, 'M0 0 L0 0.1');
 }
 
 export function createCheckMark([x, y]: Point, radius: number): string {

@@ -32,8 +32,8 @@ export function createScallops(path: string, arcLength: number, depth: number = 
   const points = samples.map((sample, index) =>
     offsetSample(
       sample,
-      (getNoise(index) - 0.5) * arcLength * 0.2,
-      (getNoise(index + 50) - 0.5) * arcLength * 0.4,
+      (getNoise(index) - 0.5) * arcLength * 0.34,
+      (getNoise(index + 50) - 0.5) * arcLength * 0.55,
     ),
   );
   const arcs = points.slice(1).map((end, index) => {

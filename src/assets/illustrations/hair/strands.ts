@@ -1,4 +1,4 @@
-import { mirrorPath } from '../geometry/path';
+import { closeSymmetrically, mirrorPath } from '../geometry/path';
 import { createTaperedStroke, getNoise } from '../geometry/textures';
 import { fillPath, type PathLayer } from '../layers';
 import { palette } from '../palette';
@@ -12,6 +12,8 @@ export interface Hairstyle {
   /** Over the face. */
   front: PathLayer[];
   coversEars?: boolean;
+  /** The range of y that a picture of this style shows. The default suits short hair. */
+  visibleRange?: readonly [top: number, bottom: number];
 }
 
 export function addMirroredPaths(paths: string[]): string[] {
@@ -38,20 +40,36 @@ export function drawStrands(
   return fillPath(strokes.join(' '), color);
 }
 
-/** Short hair brushed off the forehead, which leaves the whole outline visible. */
-export function drawNeutralHair(): Hairstyle {
-  return {
-    front: [
-      fillHair(
-        'M-37.4 93 C-41 85 -43.5 76 -42 64 C-41 52 -33 41 -21 39 C-14 31 4 29 18 34 C35 40 44 54 42.6 72 C42 80 40 87 37.4 93 C36.6 84 35 76 31 70 C24 60 2 64 -17 54.5 C-27 59 -35 72 -37.4 93 Z',
-      ),
-      drawStrands([
-        'M-16 51 C0 55 24 51 36 71',
-        'M-17 47.5 C0 44 28 46 39 67',
-        'M-18 44 C-6 35 18 36 31 47',
-        'M-21 50 C-30 53 -37 64 -38.6 78',
-        'M-22 44.5 C-30 46 -36 53 -38.6 62',
-      ]),
-    ],
-  };
+/** Clipped hair on the scalp, fading to `sideburnOpacity` at the ears. */
+export function drawClippedSides(sideburnOpacity: number): PathLayer {
+  const cap = closeSymmetrically(
+    'M0 36.6 C21 36.6 35 48 38 69 C38.8 77 38.4 87 37.7 97 L35.2 99 C35 91 34.4 83 31 76 C30.4 71 30.4 66 28.6 61.6 C20 59 10 58.6 0 58.6',
+  );
+  return fillPath(cap, {
+    kind: 'linear',
+    from: palette.hair,
+    to: palette.hair,
+    toOpacity: sideburnOpacity,
+    start: [0, 0.38],
+    end: [0, 0.95],
+  });
+}
+
+/** Covers the skull above `hairline`, which runs from the left edge of the face to the right. */
+export function fillAboveHairline(hairline: string): PathLayer {
+  return fillHair(`${hairline} L39.4 92 C42 54 27 36 0 36 C-27 36 -42 54 -39.4 92 Z`);
+}
+
+/** Fills the gap between hanging hair and the neck, down to `bottomY`. */
+export function fillNape(bottomY: number): PathLayer {
+  return fillHairShadow(
+    closeSymmetrically(
+      `M0 100 L37 100 C39 ${bottomY - 14} 34 ${bottomY} 22 ${bottomY} L0 ${bottomY}`,
+    ),
+  );
+}
+
+/** Marks the scalp showing along a part. */
+export function drawPart(path: string): PathLayer {
+  return fillPath(createTaperedStroke(path, 1), palette.skinShadow);
 }

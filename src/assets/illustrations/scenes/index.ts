@@ -1,28 +1,14 @@
-import { createEllipse } from '../geometry/shapes';
-import { clipLayers, type Layer } from '../layers';
-import { drawPlainHead } from '../matches';
+import type { Layer } from '../layers';
+import { emptyScenes } from './emptyScenes';
+import { errorScenes } from './errorScenes';
+import { heroScenes } from './heroScenes';
 
-export type SceneName =
-  | 'onboardingShape'
-  | 'onboardingMatches'
-  | 'onboardingPlan'
-  | 'noScans'
-  | 'emptyHistory'
-  | 'emptyPlan'
-  | 'noHabits'
-  | 'allDone'
-  | 'emptyCoach'
-  | 'emptyMatches'
-  | 'paywall'
-  | 'offline'
-  | 'timeout'
-  | 'noFace'
-  | 'retakePhoto'
-  | 'dailyLimit'
-  | 'serverError'
-  | 'cameraDenied'
-  | 'crash';
+const scenes = { ...heroScenes, ...emptyScenes, ...errorScenes };
 
-export function drawScene(_name: SceneName): Layer[] {
-  return [clipLayers(createEllipse([0, 0], 96), drawPlainHead('oval'))];
+export type SceneName = keyof typeof scenes;
+
+export const sceneNames = Object.keys(scenes) as SceneName[];
+
+export function drawScene(name: SceneName): Layer[] {
+  return scenes[name]();
 }
