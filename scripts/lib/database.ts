@@ -43,6 +43,18 @@ async function createDatabaseIfMissing(config: ClientConfig): Promise<void> {
   }
 }
 
+function describeRemedy(errorCode: string | undefined, { user }: ClientConfig): string {
+  switch (errorCode) {
+    case 'ECONNREFUSED':
+    case 'ENOENT':
+      return 'Install and start it';
+    case invalidAuthorizationCode:
+      return `Run "sudo -u postgres createuser --createdb ${user}"`;
+    default:
+      return `Give the role "${user}" access and the CREATEDB privilege`;
+  }
+}
+
 /** Creates the database that `databaseUrl` names. The error's message says how to fix a failure. */
 export async function prepareDatabase(databaseUrl: string): Promise<void> {
   const config = parseDatabaseUrl(databaseUrl);
@@ -50,10 +62,7 @@ export async function prepareDatabase(databaseUrl: string): Promise<void> {
     await createDatabaseIfMissing(config);
   } catch (error) {
     const { code, message } = error as NodeJS.ErrnoException;
-    const remedy =
-      code === invalidAuthorizationCode
-        ? `Run "sudo -u postgres createuser --superuser ${config.user}"`
-        : 'Check that it is running';
+    const remedy = describeRemedy(code, config);
     throw new Error(
       `PostgreSQL is not usable (${message || code}). ${remedy}, or set DATABASE_URL in .env.`,
     );
