@@ -8,7 +8,7 @@ import { palette } from './palette';
 
 /** Leaves the lips and a little skin below them uncovered. It winds against the beard's outline. */
 const mouthOpening = closeSymmetrically(
-  'M0 132.2 C2.6 132.2 4 133.6 7 132.6 C11.6 131 14 127.6 13.6 123.6 C10 121.6 4 121 0 121.6',
+  'M0 131.6 C2.6 131.6 4 132.4 6.6 131.4 C10.6 129.8 13.4 127 13.4 123.6 C10 121.6 4 121 0 121.6',
 );
 
 /** Mirrors a half outline and subdivides it, so that it follows a warped jaw closely. */
@@ -31,6 +31,7 @@ function drawStubble(opacity: number): PathLayer[] {
     'M2 119.4 Q10 118.6 16.6 123.6',
   ]);
   return [
+    fillPath(mouthOpening, palette.skinLine, opacity / 2),
     fillPath(`${outline} ${mouthOpening}`, palette.stubble, opacity),
     strokePath(scatterAlongPaths(rows, 2.6, 'M0 0 L0.3 0'), palette.hair, 0.55, 0.6),
   ];
@@ -54,6 +55,7 @@ function drawThickMustache(): PathLayer[] {
 
 function drawSolidBeard(halfOutline: string, halfStrands: string[]): PathLayer[] {
   return [
+    fillPath(mouthOpening, palette.skinLine, 0.3),
     fillHair(`${createBeardOutline(halfOutline)} ${mouthOpening}`),
     drawStrands(addMirroredPaths(halfStrands), 0.9),
   ];

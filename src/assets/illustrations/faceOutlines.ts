@@ -53,9 +53,9 @@ const proportions: Record<FaceShape, FaceProportions> = {
   oblong: {
     foreheadScale: 0.95,
     cheekScale: 0.94,
-    crownY: 33,
-    chinY: 153.5,
-    jaw: 'C35.2 104 35 112 34 120 C32.6 131 28.5 138.5 22 144.5 C15.5 150.5 9 153.5 0 153.5',
+    crownY: 32.6,
+    chinY: 152,
+    jaw: 'C35.2 104 35 112 34 120 C32.6 130.4 28.5 137.6 22 143.4 C15.5 149.2 9 152 0 152',
   },
   triangle: {
     foreheadScale: 0.89,

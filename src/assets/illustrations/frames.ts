@@ -1,12 +1,12 @@
 import type { FaceShape } from '../../types/scan';
 import { createSkullWarp, eyeLineY } from './faceOutlines';
-import { addMirror, closeSymmetrically } from './geometry/path';
+import { addMirror, closeSymmetrically, mapPath } from './geometry/path';
 import { createEllipse } from './geometry/shapes';
 import { fillPath, positionLayers, strokePath, type Layer, type Paint } from './layers';
 import { palette } from './palette';
 
 /** Frames are drawn with the origin midway between the pupils, which are this far apart. */
-export const framePupilDistance = 36;
+export const framePupilDistance = 37.4;
 
 interface FrameStyle {
   /** The right lens. */
@@ -31,8 +31,10 @@ function drawFrame({
   details = [],
 }: FrameStyle): Layer[] {
   const lenses = addMirror(lens);
+  const shadow = mapPath(lenses, ([x, y]) => [x * 0.99, y + 1.4]);
   return [
-    fillPath(lenses, palette.white, 0.16),
+    fillPath(lenses, palette.white, 0.09),
+    strokePath(shadow, palette.acetate, rimWidth, 0.13),
     strokePath(`${lenses} ${bridge} ${addMirror(hinge)}`, rimColor, rimWidth, rimOpacity),
     ...details,
   ];
@@ -52,7 +54,7 @@ export const frames = {
   'rectangle-frames': () =>
     drawFrame({
       lens: 'M8 -6.8 C15 -7.6 26 -7.6 33 -6.8 Q35.6 -6.4 35.4 -3.6 L34.6 5.4 Q34.2 9 30.6 9.3 C24 9.9 16 9.9 10 9.3 Q6.6 9 6 5.4 L4.8 -3.6 Q4.6 -6.4 8 -6.8 Z',
-      rimColor: palette.ink,
+      rimColor: palette.acetate,
       rimWidth: 2.3,
       bridge: 'M-4.6 -3 Q0 -5 4.6 -3',
       hinge: 'M35.4 -4.4 L39.4 -4.2',
@@ -60,7 +62,7 @@ export const frames = {
   'square-frames': () =>
     drawFrame({
       lens: 'M9 -9.6 L31 -10 Q35.4 -10 35.2 -5.6 L34.4 10 Q34.2 15 29 15 L11.6 15 Q6.6 15 6 10 L4.6 -5 Q4.4 -9.5 9 -9.6 Z',
-      rimColor: palette.ink,
+      rimColor: palette.acetate,
       rimWidth: 3.6,
       bridge: 'M-4.4 -4 Q0 -5.6 4.4 -4',
       hinge: 'M35.4 -6.4 L39 -6.2',
@@ -121,7 +123,7 @@ export const frames = {
           addMirror(
             'M3.8 -0.6 C3.4 -6 6 -8.8 12 -9.6 C21 -10.6 32 -10.4 40 -8.8 L40 -4.2 C37.4 -3.8 36 -2 35.4 1.4 L33.4 1.4 C33.4 -4 31 -5.8 22 -5.8 C12 -5.8 6.4 -5.6 6.2 -0.6 Z',
           ),
-          palette.ink,
+          palette.acetate,
         ),
         drawRivets(37, -6.6),
       ],
@@ -146,7 +148,7 @@ export const frames = {
   'geometric-frames': () =>
     drawFrame({
       lens: 'M11.6 -10 L27 -10 L34.6 0.6 L27 14 L12 14 L4.6 0.6 Z',
-      rimColor: palette.ink,
+      rimColor: palette.acetate,
       rimWidth: 1.2,
       bridge: 'M-6.4 -2.2 C-3 -5 3 -5 6.4 -2.2',
       hinge: 'M33 -1.8 L39.4 -2.4',

@@ -38,12 +38,13 @@ export function drawOpenEye(): PathLayer[] {
   const upperLid = 'M9.4 96.4 C12.6 90.6 22 89.6 27.4 95.2';
   const eyeball = `${upperLid} C22.6 99.2 14 99.4 9.4 96.4 Z`;
   const iris =
-    'M14.8 92.7 Q18 91.4 21.4 92.3 C22.8 95.4 21 98.2 18.1 98.2 C15.2 98.2 13.6 95.4 14.8 92.7 Z';
+    'M14 92.9 Q17.4 91.2 21 92.1 C22.4 95.4 20.6 98.4 17.5 98.4 C14.6 98.4 12.9 95.6 14 92.9 Z';
   return [
     fillPath(`${upperLid} C23 86.6 12 87.4 9.4 96.4 Z`, palette.skinShade),
     fillPath(eyeball, palette.cream),
     fillPath(iris, palette.hairMidtone),
     fillPath(createTaperedStroke(upperLid, 1.8), palette.ink),
+    fillPath(createTaperedStroke('M9.4 96.4 C14 99.4 22.6 99.2 27.4 95.2', 0.6), palette.skinLine),
   ];
 }
 
@@ -104,7 +105,7 @@ export function drawTorso(shape: FaceShape): Layer[] {
     clipLayers(neck, [fillPath(neckShadow, palette.skinShadow)]),
     fillPath(garment, palette.cream),
     strokePath(
-      'M-30.2 163.4 C-26 175 -15 181.4 0 181.4 C15 181.4 26 175 30.2 163.4',
+      addMirror('M0 181.4 C15 181.4 26 175 30.2 163.4 M58 212 L60 260'),
       palette.creamShade,
       0.9,
     ),

@@ -38,14 +38,14 @@ export function drawMatch(illustrationId: string, shape: FaceShape): Layer[] {
   if (drawFrame) {
     const topLayers = fitFrame(drawFrame(), shape);
     const head = drawHead({ shape, hairstyle: drawNeutralHair(), topLayers });
-    return drawTile(gradients.coral, [frameHead(92, 1.36, head)]);
+    return drawTile(gradients.coral, [frameHead(91, 1.34, head)]);
   }
 
   const drawMakeup = makeupLooksById[illustrationId];
   if (drawMakeup) {
     const makeup = drawMakeup(createFaceWarp(shape));
     const head = drawHead({ shape, hairstyle: drawLowBun(), ...makeup });
-    return drawTile(gradients.orchid, [frameHead(94, 1.4, head)]);
+    return drawTile(gradients.orchid, [frameHead(92, 1.38, head)]);
   }
 
   const drawEmblem = guideEmblemsById[illustrationId];

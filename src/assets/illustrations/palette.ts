@@ -29,12 +29,12 @@ export const palette = {
   lipstick: '#E5194B',
   lipstickShade: '#B80F3C',
   brass: '#A5650F',
+  acetate: '#1A121E',
   steel: '#5B5670',
-  tortoise: '#5A2A1C',
-  wine: '#8A1245',
-  rose: '#D93A76',
+  tortoise: '#4E2617',
+  wine: '#701538',
+  rose: '#B8446A',
   night: '#1F1627',
-  plum: '#33223F',
   plumLight: '#4D3560',
 } as const;
 
@@ -47,6 +47,6 @@ export const gradients = {
   amber: createDiagonalGradient(palette.amber, palette.orange),
   orchid: createDiagonalGradient(palette.violet, palette.pink),
   coral: createDiagonalGradient('#FF9A76', '#F2569B'),
-  dusk: createDiagonalGradient(palette.plumLight, palette.night),
+  dusk: createDiagonalGradient('#4B2472', '#2B1142'),
   muted: createDiagonalGradient('#9A82B0', '#68527E'),
 } as const;

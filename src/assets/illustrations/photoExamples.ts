@@ -64,17 +64,17 @@ function drawSunglassesAndMask(): Layer[] {
 
 function drawSun(): Layer[] {
   return [
-    fillPath(createEllipse([-68, -68], 12), palette.cream),
-    strokePath(repeatAlongPath(createEllipse([-68, -68], 18), 14, 'M0 0 L6 0'), palette.cream, 3),
+    fillPath(createEllipse([-72, -70], 12), palette.cream),
+    strokePath(repeatAlongPath(createEllipse([-72, -70], 18), 14, 'M0 0 L6 0'), palette.cream, 3),
   ];
 }
 
 /** Averages offset copies of the subject, because blur filters are not available on every phone. */
 function drawMotionBlur(): Layer[] {
   const subject = [frameHead(100, 1.15, drawSubject())];
-  return [-9, 9, -4.5, 4.5, 0].map((offsetX, index) => ({
+  return [-6, 6, -3, 3, 0].map((offsetX, index) => ({
     ...positionLayers([offsetX, 0], 1, subject),
-    opacity: index < 2 ? 0.4 : 0.3,
+    opacity: index < 2 ? 0.6 : 0.3,
   }));
 }
 
@@ -102,7 +102,7 @@ const photoExamples = {
   tooDark: () =>
     drawTile(gradients.muted, [
       frameHead(100, 1.15, drawSubject()),
-      fillPath(createRectangle([-100, -100], 200, 200), palette.hairShadow, 0.74),
+      fillPath(createRectangle([-100, -100], 200, 200), palette.hairShadow, 0.68),
     ]),
   blurred: () => drawTile(gradients.muted, drawMotionBlur()),
 } satisfies Record<string, () => Layer[]>;

@@ -11,7 +11,7 @@ export function frameHead(centerY: number, scale: number, layers: Layer[]): Laye
 export function drawTile(background: Paint, subject: Layer[]): Layer[] {
   return [
     fillPath(createRectangle([-100, -100], 200, 200), background),
-    fillPath(createEllipse([0, -4], 84), palette.white, 0.13),
+    fillPath(createEllipse([0, -4], 84), palette.cream, 0.11),
     ...subject,
   ];
 }

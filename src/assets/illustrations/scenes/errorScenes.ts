@@ -9,12 +9,15 @@ import {
 import { drawCamera } from '../guideEmblems';
 import { drawNeutralHair } from '../hair/neutralHair';
 import { drawHead } from '../head';
-import { fillPath, positionLayers, strokePath, type Layer } from '../layers';
+import { clipLayers, fillPath, positionLayers, strokePath, type Layer } from '../layers';
 import { drawLogo } from '../logo';
 import { gradients, palette } from '../palette';
 import { frameHead } from '../tiles';
 import { drawBackdrop, drawBadge, drawPhotoCard, drawSparkles, glyphs, strokeGlyph } from './parts';
 
+const bustSilhouette = closeSymmetrically(
+  'M0 130 L19 130 C17 166 30 164 62 176 C76 182 80 196 82 210 L0 210',
+);
 const cloud = 'M-38 36 C-70 36 -72 -8 -42 -11 C-40 -50 16 -58 28 -22 C70 -26 76 36 36 36 Z';
 
 function drawHourglass(): Layer[] {
@@ -50,12 +53,11 @@ function drawPadlock(): Layer[] {
 export const errorScenes = {
   offline: () => [
     drawBackdrop(),
-    positionLayers([0, 0], 1.12, [
+    positionLayers([0, -4], 1.16, [
       fillPath(cloud, palette.cream),
       strokePath('M-25 -4 Q-2 -24 21 -4 M-15 7 Q-2 -4 11 7 M-2 19 L-2 19.1', palette.skinShadow, 6),
     ]),
-    strokePath('M-50 -54 L48 54', palette.night, 13),
-    strokePath('M-50 -54 L48 54', gradients.brand, 6.4),
+    drawBadge([52, 38], 1.15, strokeGlyph(glyphs.cross), gradients.brand),
   ],
   timeout: () => [
     drawBackdrop(),
@@ -64,12 +66,15 @@ export const errorScenes = {
   ],
   noFace: () => [
     drawBackdrop(),
-    frameHead(93, 0.92, [
-      fillPath(getFaceOutline('oval'), palette.skin, 0.12),
-      strokePath(createDottedLine(getFaceOutline('oval'), 8), palette.skin, 3.6),
+    clipLayers(createEllipse([0, 0], 86), [
+      frameHead(102, 0.86, [
+        fillPath(bustSilhouette, palette.plumLight),
+        fillPath(getFaceOutline('oval'), palette.plumLight),
+        strokePath(createDottedLine(getFaceOutline('oval'), 8), palette.skin, 3.4),
+      ]),
     ]),
-    strokePath(createViewfinder([0, 0], 54, 64), gradients.brand, 5),
-    positionLayers([0, 0], 1.9, [strokePath(glyphs.question, palette.cream, 2.8)]),
+    strokePath(createViewfinder([0, -8], 48, 56), gradients.brand, 4.4),
+    positionLayers([0, -8], 1.8, [strokePath(glyphs.question, palette.cream, 2.8)]),
   ],
   retakePhoto: () => [
     drawBackdrop(),

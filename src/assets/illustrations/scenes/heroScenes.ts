@@ -3,7 +3,7 @@ import { beards, fitBeard } from '../beards';
 import { fitFrame, frames } from '../frames';
 import { addMirror, mapPath, type Point } from '../geometry/path';
 import { createDottedLine, createEllipse, createRectangle } from '../geometry/shapes';
-import { drawDropperBottle } from '../guideEmblems';
+import { drawDropperBottle, drawScissors } from '../guideEmblems';
 import { bobStyles } from '../hair/bobStyles';
 import { curlyStyles } from '../hair/curlyStyles';
 import { longStyles } from '../hair/longStyles';
@@ -19,7 +19,9 @@ import {
   drawChecklistRows,
   drawPhotoCard,
   drawSparkles,
+  glyphs,
   heartGlyph,
+  strokeGlyph,
 } from './parts';
 
 function drawHalo(): Layer {
@@ -69,7 +71,7 @@ function drawShapeChip(shape: FaceShape, center: Point, isSelected: boolean = fa
 }
 
 function drawFlush(): Layer[] {
-  return [-22, 22].map(x => drawGlow([x, 110], [14, 10], palette.blush, 0.35));
+  return [-22, 22].map(x => drawGlow([x, 110], [14, 10], palette.blush, 0.2));
 }
 
 function drawBeardedHead(): Layer[] {
@@ -147,21 +149,28 @@ export const heroScenes = {
   ],
   paywall: () => [
     drawHalo(),
-    positionLayers([-72, 34], 0.4, drawArchPortrait(gradients.amber, drawBeardedHead())),
-    positionLayers([72, 34], 0.4, drawArchPortrait(gradients.orchid, drawHeadWithGlasses())),
     positionLayers(
-      [0, 14],
-      0.62,
+      [0, 0],
+      0.96,
       drawArchPortrait(
-        gradients.brand,
-        drawHead({ shape: 'oval', hairstyle: longStyles['side-swept-waves']() }),
+        gradients.orchid,
+        drawHead({
+          shape: 'oval',
+          hairstyle: longStyles['side-swept-waves'](),
+          skinLayers: drawFlush(),
+          topLayers: fitFrame(frames['round-frames'](), 'oval'),
+        }),
       ),
     ),
-    strokePath(
-      'M-49 -14 C-45 -34 -30 -47 -12 -50.6 M49 -14 C45 -34 30 -47 12 -50.6',
-      palette.gold,
-      1,
+    drawBadge(
+      [-72, -42],
+      0.88,
+      [positionLayers([1, 0], 0.24, drawScissors(), 24)],
+      palette.plumLight,
     ),
-    drawSparkles([0, -60, 14], [-64, -36, 7], [-80, -20, 3.4], [66, -42, 5], [80, -22, 3.4]),
+    drawBadge([76, -14], 0.88, strokeGlyph(glyphs.trend), palette.gold),
+    drawBadge([-76, 30], 0.72, [fillPath(heartGlyph, palette.white)], gradients.brand),
+    drawBadge([70, 52], 0.72, strokeGlyph(glyphs.check)),
+    drawSparkles([66, -72, 10], [84, -56, 4], [-58, -82, 5]),
   ],
 } satisfies Record<string, () => Layer[]>;

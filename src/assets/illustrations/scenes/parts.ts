@@ -58,6 +58,8 @@ export function strokeGlyph(path: string): Layer[] {
 
 export const glyphs = {
   check: createCheckMark([0, 0], 8.6),
+  trend: 'M-10 6 L-3 -1 L2 3.6 L10 -6 M3.6 -7 L10.4 -6.6 L10.4 0',
+  cross: 'M-6.6 -6.6 L6.6 6.6 M6.6 -6.6 L-6.6 6.6',
   plus: 'M-8 0 L8 0 M0 -8 L0 8',
   alert: 'M0 -9 L0 2 M0 8.6 L0 8.8',
   question: 'M-6 -5 C-6 -12.6 6.4 -12.6 6.4 -5 C6.4 -1 0 -1 0 3.6 M0 10 L0 10.2',
