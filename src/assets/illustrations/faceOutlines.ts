@@ -44,7 +44,7 @@ const proportions: Record<FaceShape, FaceProportions> = {
     jaw: 'C37.4 110 29.5 125 19 137 C12.5 144.4 7 148.5 0 148.5',
   },
   diamond: {
-    foreheadScale: 0.87,
+    foreheadScale: 0.89,
     cheekScale: 1.06,
     crownY: 38,
     chinY: 149,

@@ -63,7 +63,7 @@ export const frames = {
     drawFrame({
       lens: 'M9 -9.6 L31 -10 Q35.4 -10 35.2 -5.6 L34.4 10 Q34.2 15 29 15 L11.6 15 Q6.6 15 6 10 L4.6 -5 Q4.4 -9.5 9 -9.6 Z',
       rimColor: palette.acetate,
-      rimWidth: 3.6,
+      rimWidth: 3.1,
       bridge: 'M-4.4 -4 Q0 -5.6 4.4 -4',
       hinge: 'M35.4 -6.4 L39 -6.2',
       details: [drawRivets(37.6, -6.3)],

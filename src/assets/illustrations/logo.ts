@@ -10,6 +10,8 @@ const lips =
   'M-16 47 C-10 46.5 -7 43.5 -3.5 44 L0 45 L3.5 44 C7 43.5 10 46.5 16 47 C10 57 -10 57 -16 47 Z';
 
 /** The mark: a calligraphic O that is also a face. It spans y = -84 to 84. */
+export const logoPath = `${outerContour} ${innerContour} ${addMirror(eye)} ${lips}`;
+
 export function drawLogo(paint: Paint): Layer[] {
-  return [fillPath(`${outerContour} ${innerContour} ${addMirror(eye)} ${lips}`, paint)];
+  return [fillPath(logoPath, paint)];
 }

@@ -11,6 +11,14 @@ import { makeupLooksById } from './makeup';
 import { gradients } from './palette';
 import { drawTile, frameHead } from './tiles';
 
+export const illustrationIds: string[] = [
+  hairstylesById,
+  beardsById,
+  framesById,
+  makeupLooksById,
+  guideEmblemsById,
+].flatMap(Object.keys);
+
 export function drawPlainHead(shape: FaceShape): Layer[] {
   return drawTile(gradients.brand, [
     frameHead(102, 1.2, drawHead({ shape, hairstyle: drawNeutralHair() })),

@@ -3,18 +3,14 @@ import type { ReactElement } from 'react';
 import { framesById } from '../../assets/illustrations/frames';
 import { calculateFramePlacement } from '../../assets/illustrations/geometry/framePlacement';
 import { positionLayers } from '../../assets/illustrations/layers';
+import type { Point } from '../../types/scan';
 import { Artwork } from './Artwork';
-
-/** A position on the photo, from 0 to 1 on each axis. */
-interface NormalizedPoint {
-  x: number;
-  y: number;
-}
 
 interface GlassesOverlayProps {
   illustrationId: string;
-  leftPupil: NormalizedPoint;
-  rightPupil: NormalizedPoint;
+  /** Positions on the photo, from 0 to 1 on each axis. */
+  leftPupil: Point;
+  rightPupil: Point;
   size: number;
 }
 

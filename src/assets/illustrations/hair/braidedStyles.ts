@@ -111,7 +111,7 @@ export const braidedStyles = {
     coversEars: true,
     back: [fillNape(172)],
     middle: [
-      fillHair(closeSymmetrically('M0 34 C28 32 44 52 47 84 L52 170 L28 170 L26 130 L0 120')),
+      fillHair(closeSymmetrically('M0 34 C32 31 48 56 51 88 L57 170 L28 170 L26 130 L0 120')),
       ...drawRopes(
         addMirroredPaths(['M31 110 C30 140 29 164 29.6 186', 'M36 104 C35 140 34 166 35 193']),
         braidTexture,
