@@ -118,7 +118,7 @@ export const beards = {
     drawMustache(),
     fillHair(
       createBeardOutline(
-        'M0 132.4 L4.6 132 C3.6 134 2.4 136.6 4 138.4 C12 139.6 20 136.6 27.6 129.6 C24 141 14 151 0 151',
+        'M0 132.4 L4.6 132 C3.6 134 2.4 136.6 4 138.4 C12 139.6 20 136.6 27.6 129.6 C25.6 142 15 153 0 153',
       ),
     ),
     drawStrands(

@@ -68,6 +68,7 @@ const proportions: Record<FaceShape, FaceProportions> = {
 
 const ovalSkull = 'M0 39 C20 39 33.5 50 36.6 70 C37.8 78 37.9 87 37.5 95';
 const foreheadY = 60;
+const shoulderY = 172;
 
 function clampToUnit(value: number): number {
   return Math.min(1, Math.max(0, value));
@@ -80,7 +81,10 @@ export function createSkullWarp(shape: FaceShape): Warp {
   return ([x, y]: Point): Point => {
     const cheekWeight = clampToUnit((y - foreheadY) / (eyeLineY - foreheadY));
     const crownWeight = clampToUnit((eyeLineY - y) / (eyeLineY - oval.crownY));
-    const chinWeight = clampToUnit((y - eyeLineY) / (oval.chinY - eyeLineY));
+    // The shoulders are at the same height for every shape, so hair resting on them stays there.
+    const chinWeight =
+      clampToUnit((y - eyeLineY) / (oval.chinY - eyeLineY)) *
+      clampToUnit((shoulderY - y) / (shoulderY - oval.chinY));
     const scale = foreheadScale + (cheekScale - foreheadScale) * cheekWeight;
     // Hair beyond the skull keeps its thickness.
     const skullX = Math.max(-42, Math.min(42, x));

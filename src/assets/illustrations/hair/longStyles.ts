@@ -210,6 +210,7 @@ export const longStyles = {
     back: [
       fillHair(createEllipse([0, 29], 15, 11)),
       drawStrands(['M-8 30 C-9 22 -1 18 6 20', 'M-2 31 C-2 26 4 23 9 25'], 1),
+      fillHair('M-49 150 L49 150 L49 178 L-49 178 Z'),
       fillNape(170),
     ],
     middle: [

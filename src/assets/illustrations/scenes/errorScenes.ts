@@ -92,7 +92,7 @@ export const errorScenes = {
       'M-2 -60 C-36 -58 -60 -32 -58 2 C-56 36 -28 58 4 57 C28 56 48 42 56 20 C10 42 -32 -16 -2 -60 Z',
       gradients.brand,
     ),
-    positionLayers([34, 44], 0.56, [fillPath(cloud, palette.cream)]),
+    positionLayers([40, 34], 0.62, [fillPath(cloud, palette.cream)]),
     drawSparkles([28, -24, 12], [54, -46, 6], [56, -8, 4]),
   ],
   serverError: () => [
