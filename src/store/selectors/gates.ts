@@ -14,7 +14,7 @@ import type { RootState } from '../types';
 export type VisibleScores = Partial<Scores> & Pick<Scores, 'overall'>;
 
 export function selectIsPro(state: RootState): boolean {
-  return state.entitlement.isPro;
+  return state.entitlement.current?.isPro ?? false;
 }
 
 export function selectFreeScansLeft(state: RootState): number {
