@@ -1,0 +1,179 @@
+topic: hair
+answers:
+  - question: What can I do about thinning hair?
+    phrasings:
+      - hairloss
+      - am i going bald
+      - fix hair loss
+      - thinning crown
+      - fix receding hairline
+      - regrow hair
+      - hair loss women
+      - widening part
+      - see my scalp
+      - balding at 22
+      - hair getting thin on top
+    text: >-
+      Gradual thinning is very common, and acting early keeps the most hair. Take photos of your
+      hairline, part and crown monthly in the same light. Over-the-counter minoxidil has the best
+      evidence for adults and takes 3 to 6 months to show. A dermatologist can confirm the cause
+      and discuss other options. Meanwhile, a shorter textured cut and matte products make it look
+      fuller.
+
+  - question: Which haircut works with a receding hairline?
+    phrasings:
+      - haircut for receding hairline
+      - hide receding hairline
+      - widows peak
+      - haircut temples receding
+      - style receding hairline
+      - uneven hairline haircut
+    text: >-
+      Go shorter and add texture. A textured crop or French crop worn forward blurs the corners,
+      and a crew cut or buzz cut with a fade lowers the contrast so the top looks denser. Use
+      matte clay or powder. Long comb-overs, slick backs and wet-look gel show the temples most.
+
+  - question: How do I make thinning hair look fuller?
+    phrasings:
+      - haircut for thinning hair
+      - hide thinning
+      - hide bald spot
+      - hair fibers
+      - thinning crown haircut
+      - product for thinning hair
+      - toppik
+      - scalp shows
+    text: >-
+      Keep the sides shorter than the top, and the top short and textured; on longer hair, choose
+      a blunt cut and a zigzag or side part. Blow-dry with mousse and use matte products, since
+      gel and oil clump strands and show scalp. Keratin hair fibers or root powder hide a thin
+      crown or part until your next wash.
+
+  - question: Is my hairline receding or just maturing?
+    phrasings:
+      - mature hairline
+      - is my hairline receding
+      - receding hairline
+      - hairline
+      - signs of balding
+      - temples receding normal
+    text: >-
+      Most men's hairlines move back about half an inch to an inch between 17 and 30, evenly, and
+      then stop; that's a mature hairline. Recession keeps going, deepens into an M, and leaves
+      finer, shorter hairs at the temples or crown. Take a photo with your hair pulled back every
+      3 months in the same light, and get it checked early if it keeps moving.
+
+  - question: How much shedding is normal?
+    phrasings:
+      - shedding
+      - hair in the shower drain
+      - how many hairs a day normal
+      - hair on my pillow
+      - hair comes out when i brush
+      - stress hair loss
+      - postpartum shedding
+    text: >-
+      Losing 50 to 100 hairs a day is normal, and it looks like more on wash days or with long
+      hair. Stress, illness, childbirth or dieting can cause heavier shedding about 3 months
+      later, which usually settles within 6 months. If it lasts longer or your part is widening,
+      ask a doctor to check your iron and thyroid.
+
+  - question: Does minoxidil work?
+    phrasings:
+      - minoxidil
+      - how to use minoxidil
+      - minoxidil how long
+      - minoxidil shedding
+      - minoxidil side effects
+      - stop minoxidil
+      - minoxidil foam or liquid
+      - how often minoxidil
+    text: >-
+      For many adults, yes. Over-the-counter 5% minoxidil goes on a dry scalp once or twice a day,
+      as the label directs. Extra shedding in the first 2 to 8 weeks is common, results take 3 to
+      6 months, and they fade if you stop. It can irritate the scalp and is toxic to cats and
+      dogs. Ask a doctor or pharmacist first, especially with a heart condition; it isn't for
+      under-18s or pregnancy.
+
+  - question: Does rosemary oil grow hair?
+    phrasings:
+      - rosemary oil
+      - castor oil hair growth
+      - scalp massage
+      - rice water
+      - onion juice hair
+      - natural remedies hair loss
+      - oil for hair growth
+      - caffeine shampoo
+      - microneedling hair
+    text: >-
+      The evidence is thin. Rosemary oil rests mostly on one small study, scalp massage on even
+      less, and castor oil and rice water have none for growth, though they can make hair feel
+      smoother. If you try rosemary, dilute a few drops in a carrier oil, patch test, and give it
+      6 months. For real thinning, minoxidil is far better proven.
+
+  - question: Do biotin or hair vitamins help?
+    phrasings:
+      - biotin
+      - hair vitamins
+      - hair gummies
+      - supplements for hair
+      - diet for hair
+      - collagen hair
+      - vitamins hair growth
+    text: >-
+      Only if you're low in something, and a biotin deficiency is rare. High-dose biotin can also
+      distort blood tests. Hair does need enough calories, protein, iron, zinc and vitamin D, so
+      eggs, fish, beans, nuts and leafy greens do more than gummies. If you suspect a shortage,
+      get tested before you supplement.
+
+  - question: Do hats cause hair loss?
+    phrasings:
+      - hat hair loss
+      - hat make you bald
+      - gel cause hair loss
+      - washing hair cause hair loss
+      - creatine hair loss
+      - masturbation hair loss
+      - hair products balding
+    text: >-
+      No, that's a myth. Hats, washing, styling products and masturbation don't cause baldness,
+      and the creatine worry comes from one small study that never measured hair. Pattern hair
+      loss is driven by genetics and the hormone DHT. Only steady, tight pulling on the hair can
+      thin it.
+
+  - question: Is baldness inherited?
+    phrasings:
+      - hair loss genetic
+      - my dad is bald
+      - will i go bald
+      - balding mothers side
+      - bald runs in family
+    text: >-
+      Largely, yes, but from both sides of the family and through many genes, so no single
+      relative predicts yours. About half of men and many women see some thinning by 50. A photo
+      of your hairline and crown twice a year will show any change early, when treatment works
+      best.
+
+  - question: Is a hair transplant worth it?
+    phrasings:
+      - hair transplant
+      - transplant turkey
+      - toupee
+      - hair system
+      - scalp micropigmentation
+    text: >-
+      A transplant moves your own follicles, takes about a year to show, and works best once hair
+      loss has stabilized, usually after 25. It's surgery, so consult a board-certified
+      dermatologist or hair surgeon and ask who performs each step. Non-surgical options are a
+      hair system, refitted monthly, or scalp micropigmentation for a buzzed look.
+
+  - question: Does trimming make hair grow faster?
+    phrasings:
+      - trim grow faster
+      - cutting hair makes it grow thicker
+      - trim hair growth myth
+    text: >-
+      No, that's a myth. Hair grows from the follicle, which can't tell what happens at the ends.
+      Trims remove split ends before they break higher up, so you keep more length and the ends
+      look thicker. Every 10 to 12 weeks is enough while you're growing it.
