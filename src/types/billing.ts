@@ -34,8 +34,6 @@ export interface Product {
 /** `pending` awaits a parent's approval or a slow payment, and grants nothing yet. */
 export type PurchaseResult = 'success' | 'cancelled' | 'pending' | 'error';
 
-export type RestoreResult = 'success' | 'cancelled' | 'empty' | 'error';
-
 export interface Entitlement {
   isPro: boolean;
   plan: SubscriptionPlan | null;

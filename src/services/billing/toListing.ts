@@ -3,11 +3,11 @@ import type {
   NativePricingPhase,
   NativeProduct,
 } from '../../../modules/store-billing';
+import { PLAN_UNITS } from '../../config/paywall';
 import type { Period, Price, Product, SubscriptionPlan } from '../../types/billing';
 
 const PERIOD_PATTERN = /^P(\d+)([DWMY])$/;
 const PERIOD_UNITS: Record<string, Period['unit']> = { D: 'day', W: 'week', M: 'month', Y: 'year' };
-const PLAN_UNITS: Record<SubscriptionPlan, Period['unit']> = { weekly: 'week', yearly: 'year' };
 
 /** A product as the paywall shows it, and the store offer that has exactly those terms. */
 export interface Listing {

@@ -1,10 +1,34 @@
-import type { Product, PurchaseResult, RestoreResult, SubscriptionPlan } from '../../types/billing';
+import type { Product, PurchaseResult, SubscriptionPlan } from '../../types/billing';
 import { getErrorCode } from '../../utils/errorCode';
 import { selectIsPro } from '../selectors/gates';
 import { selectEntitlement } from '../slices/entitlementSlice';
-import { toastShown } from '../slices/toastSlice';
+import { toastShown, type Toast } from '../slices/toastSlice';
 import type { AppThunk } from '../types';
 import { applyEntitlement, refreshEntitlement } from './entitlementThunks';
+
+const TOASTS = {
+  purchaseFailed: {
+    tone: 'error',
+    title: 'Couldn’t finish the purchase',
+    message: 'Check your connection and payment method, then try again.',
+  },
+  restored: { tone: 'success', title: 'Ovalo Pro restored' },
+  nothingToRestore: {
+    tone: 'info',
+    title: 'No active subscription found',
+    message: 'Check that you’re signed in to the store account you subscribed with.',
+  },
+  restoreFailed: {
+    tone: 'error',
+    title: 'Couldn’t reach the store',
+    message: 'Check your connection, then try Restore Purchases again.',
+  },
+  managementPageFailed: {
+    tone: 'error',
+    title: 'Couldn’t open the store',
+    message: 'You can also open Subscriptions in your App Store or Google Play account.',
+  },
+} satisfies Record<string, Toast>;
 
 /** Resolves to an empty list when the store fails. */
 export function fetchProducts(): AppThunk<Promise<Product[]>> {
@@ -22,6 +46,9 @@ export function fetchProducts(): AppThunk<Promise<Product[]>> {
 export function purchasePlan(plan: SubscriptionPlan): AppThunk<Promise<PurchaseResult>> {
   return async (dispatch, getState, { billing }) => {
     const result = await billing.purchase(plan);
+    if (result === 'error') {
+      dispatch(toastShown(TOASTS.purchaseFailed));
+    }
     if (result !== 'success') {
       return result;
     }
@@ -34,18 +61,17 @@ export function purchasePlan(plan: SubscriptionPlan): AppThunk<Promise<PurchaseR
   };
 }
 
-export function restorePurchases(): AppThunk<Promise<RestoreResult>> {
+export function restorePurchases(): AppThunk {
   return async (dispatch, _getState, { billing, crashReporter }) => {
     try {
       const entitlement = await billing.restore();
-      if (!entitlement) {
-        return 'cancelled';
+      if (entitlement) {
+        dispatch(applyEntitlement(entitlement));
+        dispatch(toastShown(entitlement.isPro ? TOASTS.restored : TOASTS.nothingToRestore));
       }
-      dispatch(applyEntitlement(entitlement));
-      return entitlement.isPro ? 'success' : 'empty';
     } catch (error) {
       crashReporter.recordFailedCall('billing.restore', getErrorCode(error));
-      return 'error';
+      dispatch(toastShown(TOASTS.restoreFailed));
     }
   };
 }
@@ -56,14 +82,7 @@ export function openManagementPage(): AppThunk {
       await billing.openManagementPage(selectEntitlement(getState())?.plan ?? null);
     } catch (error) {
       crashReporter.recordFailedCall('billing.openManagementPage', getErrorCode(error));
-      dispatch(
-        toastShown({
-          tone: 'error',
-          title: 'Couldn’t open the store',
-          message:
-            'You can also find your subscription in your store account, under Subscriptions.',
-        }),
-      );
+      dispatch(toastShown(TOASTS.managementPageFailed));
     }
   };
 }

@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator } from 'react-native';
+
+import { colors } from '../../config/theme';
+import { useRestorePurchases } from '../../hooks/useRestorePurchases';
+import { useAppDispatch } from '../../store/hooks';
+import { openManagementPage } from '../../store/thunks/billingThunks';
+import { Card } from '../Card';
+import { Divider } from '../Divider';
+import { Icon } from '../Icon';
+import { ListRow } from '../ListRow';
+
+export function SubscriptionSettings(): ReactElement {
+  const dispatch = useAppDispatch();
+  const { isRestoring, restore } = useRestorePurchases();
+  return (
+    <Card>
+      <ListRow
+        icon="restore"
+        title="Restore Purchases"
+        detail={isRestoring ? 'Checking with the store…' : 'After a reinstall or on a new phone'}
+        trailing={isRestoring ? <ActivityIndicator aria-hidden color={colors.accent} /> : null}
+        onPress={restore}
+      />
+      <Divider />
+      <ListRow
+        icon="credit-card-outline"
+        title="Manage subscription"
+        detail="View or cancel it in the store"
+        trailing={<Icon name="open-in-new" size={18} color="textMuted" />}
+        onPress={() => dispatch(openManagementPage())}
+      />
+    </Card>
+  );
+}
