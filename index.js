@@ -6,6 +6,10 @@ import { createStoreBilling } from './src/services/billing/createStoreBilling';
 import { createPhoneServices } from './src/services/createPhoneServices';
 
 const config = readBuildConfig();
-const services = { ...createPhoneServices(config), billing: createStoreBilling(config) };
+const phoneServices = createPhoneServices(config);
+const services = {
+  ...phoneServices,
+  billing: createStoreBilling(config, phoneServices.crashReporter),
+};
 
 registerRootComponent(() => <App services={services} />);

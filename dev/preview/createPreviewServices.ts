@@ -63,7 +63,7 @@ export async function createPreviewServices(options: PreviewOptions): Promise<Se
       crashReporter,
       createPhotoForm,
     }),
-    billing: new FakeBilling(options.billing),
+    billing: new FakeBilling(options.billing, sessionStorage),
     camera: new BrowserCamera(options.camera),
     clock,
     crashReporter,

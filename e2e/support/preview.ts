@@ -31,6 +31,8 @@ export async function openPreview(page: Page, options: OpenPreviewOptions = {}):
     .map(scan => scan.thumbnailPath);
   const thumbnailUri = `data:image/jpeg;base64,${readFileSync(PORTRAIT_PATH, 'base64')}`;
 
+  // Metro would reload the page in mid-test when a source file changes.
+  await page.routeWebSocket(/\/(hot|message)$/, () => {});
   await emulateSafeArea(page);
   await page.clock.setSystemTime(startTime);
   await page.addInitScript(

@@ -10,6 +10,7 @@ import { screenStyles } from './screenStyles';
 interface TabScreenProps {
   title: string;
   children: ReactNode;
+  subtitle?: string;
   titleIcon?: ReactNode;
   headerAction?: ReactNode;
   /** False when `children` is a list; it then applies `useTabBarLayout` itself. */
@@ -20,6 +21,7 @@ interface TabScreenProps {
 export function TabScreen({
   title,
   children,
+  subtitle,
   titleIcon,
   headerAction,
   isScrollable = true,
@@ -30,9 +32,12 @@ export function TabScreen({
     <View style={[screenStyles.root, { paddingTop: insets.top }]}>
       <View style={styles.header}>
         {titleIcon}
-        <AppText variant="headline" role="heading" style={styles.title}>
-          {title}
-        </AppText>
+        <View style={styles.titles}>
+          <AppText variant="headline" role="heading">
+            {title}
+          </AppText>
+          {subtitle && <AppText variant="caption">{subtitle}</AppText>}
+        </View>
         {headerAction}
       </View>
       {isScrollable ? (
@@ -57,5 +62,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.screen,
     paddingVertical: spacing.sm,
   },
-  title: { flexGrow: 1 },
+  titles: { flexGrow: 1, flexShrink: 1 },
 });

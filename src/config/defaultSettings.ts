@@ -4,7 +4,6 @@ export const DEFAULT_SETTINGS: Omit<Settings, 'installId'> = {
   onboardingDone: false,
   groomingPref: 'both',
   styleProfile: { hairTexture: null, hairLength: null, skinType: null, styleExpression: null },
-  savedMatchIds: [],
   reminderTime: null,
   freeScansUsed: 0,
   coachCountDate: null,

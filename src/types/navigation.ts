@@ -2,7 +2,6 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { PaywallReason } from './billing';
-import type { Category } from './matches';
 import type { ProgramKind } from './plan';
 
 export type TabParamList = {
@@ -22,9 +21,9 @@ export type RootStackParamList = {
   Crop: undefined;
   Analyzing: undefined;
   Result: { scanId: string };
-  Matches: { scanId: string; category?: Category };
+  Matches: { scanId: string };
   MatchDetail: { scanId: string; recommendationId: string };
-  Compare: { scanIds: [string, string] };
+  Compare: { olderScanId: string; newerScanId: string };
   Program: { kind: ProgramKind };
   Support: undefined;
   StyleProfile: undefined;

@@ -41,8 +41,6 @@ export interface Settings {
   onboardingDone: boolean;
   groomingPref: GroomingPreference;
   styleProfile: StyleProfile;
-  /** Catalogue identifiers, which are stable across scans. */
-  savedMatchIds: string[];
   /** Local time as HH:mm, or null when the reminder is off. */
   reminderTime: string | null;
   installId: string;

@@ -12,6 +12,11 @@ export function formatTime(time: Date | string): string {
   return format(time, 'p');
 }
 
+/** "Jan 11, 2027 · 4:05 PM", which wraps only between the date and the time. */
+export function formatDateTime(isoTime: string): string {
+  return `${formatDate(isoTime)} · ${formatTime(isoTime).replace(' ', '\u00A0')}`;
+}
+
 export function formatMeasurement(name: MeasurementName, value: number): string {
   return name === 'jawAngleDeg' ? `${Math.round(value)}°` : value.toFixed(2);
 }

@@ -15,7 +15,7 @@ export function StartScanAction(): ReactElement {
   const freeScansLeft = useAppSelector(selectFreeScansLeft);
   return (
     <View style={styles.container}>
-      <Button label="Start scan" icon="face-recognition" onPress={startScan} />
+      <Button label="Start scan" icon="camera-outline" onPress={startScan} />
       <AppText variant="caption" isCentered>
         {isPro ? 'Unlimited scans with Pro' : `${formatCount(freeScansLeft, 'free scan')} left`}
       </AppText>

@@ -70,27 +70,27 @@ export const measuredFaceSchema = z.object({
   modelVersion: z.string(),
 });
 
+export const recommendationSchema = z.object({
+  id: z.string(),
+  category,
+  title: z.string(),
+  reason: z.string(),
+  rank: z.number(),
+  shapes: z.array(faceShape),
+  illustrationId: z.string(),
+  detail: z.array(
+    z.object({ heading: z.string(), paragraphs: z.array(z.string()), isOrdered: z.boolean() }),
+  ),
+  tags: z.object({
+    hairTextures: z.array(z.enum(HAIR_TEXTURES)),
+    hairLengths: z.array(z.enum(HAIR_LENGTHS)),
+    skinTypes: z.array(z.enum(SKIN_TYPES)),
+    styleExpression: z.enum(STYLE_EXPRESSIONS),
+  }),
+});
+
 /** The fields that the server's response and a scan's stored matches share. */
 export const matchListsSchema = z.object({
-  recommendations: z.array(
-    z.object({
-      id: z.string(),
-      category,
-      title: z.string(),
-      reason: z.string(),
-      rank: z.number(),
-      shapes: z.array(faceShape),
-      illustrationId: z.string(),
-      detail: z.array(
-        z.object({ heading: z.string(), paragraphs: z.array(z.string()), isOrdered: z.boolean() }),
-      ),
-      tags: z.object({
-        hairTextures: z.array(z.enum(HAIR_TEXTURES)),
-        hairLengths: z.array(z.enum(HAIR_LENGTHS)),
-        skinTypes: z.array(z.enum(SKIN_TYPES)),
-        styleExpression: z.enum(STYLE_EXPRESSIONS),
-      }),
-    }),
-  ),
+  recommendations: z.array(recommendationSchema),
   stylesToAvoid: z.array(z.object({ category, title: z.string(), reason: z.string() })),
 }) satisfies z.ZodType<Omit<ScanMatches, 'scanId'>>;

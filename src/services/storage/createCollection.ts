@@ -8,6 +8,8 @@ export const SCHEMA_VERSION = 1;
 
 /** Appended to the key of an unreadable record to form the key of the record that replaces it. */
 const REPLACEMENT_SUFFIX = '~';
+/** A read binds one SQLite variable per key, and Android before version 12 allows 999. */
+const MAX_KEYS_PER_READ = 500;
 const SINGLE_RECORD_ID = 'current';
 
 export interface StorageContext {
@@ -81,8 +83,13 @@ export function createCollection<Value>(
       .map(key => key.slice(keyPrefix.length));
   }
 
-  function getMany(ids: string[]): Promise<Value[]> {
-    return readKeys(ids.map(id => keyPrefix + id));
+  async function getMany(ids: string[]): Promise<Value[]> {
+    const values: Value[] = [];
+    for (let start = 0; start < ids.length; start += MAX_KEYS_PER_READ) {
+      const keys = ids.slice(start, start + MAX_KEYS_PER_READ).map(id => keyPrefix + id);
+      values.push(...(await readKeys(keys)));
+    }
+    return values;
   }
 
   function putMany(values: Value[]): Promise<void> {

@@ -1,4 +1,5 @@
 import type { Repository } from '../../types/services/repository';
+import { recommendationSchema } from '../schemas/analysis';
 import { createCollection, createSingleRecord, type StorageContext } from './createCollection';
 import { createPlanRepository } from './createPlanRepository';
 import {
@@ -20,6 +21,11 @@ function createCollections(context: StorageContext): Collections {
       name: 'matches',
       schema: scanMatchesSchema,
       getId: matches => matches.scanId,
+    }),
+    savedMatches: createCollection(context, {
+      name: 'savedMatches',
+      schema: recommendationSchema,
+      getId: recommendation => recommendation.id,
     }),
     coachMessages: createCollection(context, {
       name: 'coachMessages',

@@ -24,7 +24,6 @@ export const settingsSchema: z.ZodType<Settings> = z.object({
     skinType: z.enum(SKIN_TYPES).nullable(),
     styleExpression: z.enum(STYLE_EXPRESSIONS).nullable(),
   }),
-  savedMatchIds: z.array(z.string()),
   reminderTime: z.iso.time({ precision: -1 }).nullable(),
   installId: z.uuid(),
   freeScansUsed: z.int().nonnegative(),

@@ -22,7 +22,6 @@ export const settingsSlice = createSlice({
     selectIsOnboardingDone: state => state.onboardingDone,
     selectStyleProfile: state => state.styleProfile,
     selectGroomingPreference: state => state.groomingPref,
-    selectSavedMatchIds: state => state.savedMatchIds,
   },
 });
 
@@ -32,5 +31,4 @@ export const {
   selectIsOnboardingDone,
   selectStyleProfile,
   selectGroomingPreference,
-  selectSavedMatchIds,
 } = settingsSlice.selectors;

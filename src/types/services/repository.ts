@@ -1,6 +1,6 @@
 import type { CachedEntitlement } from '../billing';
 import type { CoachMessage } from '../coach';
-import type { ScanMatches } from '../matches';
+import type { Recommendation, ScanMatches } from '../matches';
 import type { Scan } from '../scan';
 import type { Settings } from '../settings';
 import type { PlanRepository } from './planRepository';
@@ -33,6 +33,8 @@ export interface Repository {
   scans: Collection<Scan>;
   /** Identified by scan ID. */
   matches: Collection<ScanMatches>;
+  /** Copies, so that a saved match outlives its scan. */
+  savedMatches: Collection<Recommendation>;
   /** Identified by sequence number. */
   coachMessages: Collection<CoachMessage>;
   plan: PlanRepository;
