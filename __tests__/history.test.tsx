@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { State, type PanGesture } from 'react-native-gesture-handler';
-import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { createSampleHistory } from '../dev/sampleData/history';
 import { createSampleScan } from '../dev/sampleData/scans';
@@ -60,7 +60,7 @@ async function selectBothScans(): Promise<void> {
 
 async function swipeRowLeft(scanId: string): Promise<void> {
   act(() =>
-    fireGestureHandler<PanGesture>(screen.getByTestId(`swipe-${scanId}`), [
+    fireGestureHandler<PanGesture>(getByGestureTestId(`swipe-${scanId}`), [
       { state: State.BEGAN, translationX: 0 },
       { state: State.ACTIVE, translationX: -150 },
       { state: State.END, translationX: -150, velocityX: -500 },

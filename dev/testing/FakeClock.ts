@@ -2,7 +2,14 @@ import { TZDate } from '@date-fns/tz';
 
 import type { Clock } from '../../src/types/services/device';
 
-/** Stands still. `TZDate` makes date-fns calculate in `timeZone` instead of the process's zone. */
+/** Makes date-fns calculate in a given time zone, and serializes in UTC as a `Date` does. */
+class ZonedDate extends TZDate {
+  override toISOString(): string {
+    return new Date(this.getTime()).toISOString();
+  }
+}
+
+/** Stands still until a test changes its fields. */
 export class FakeClock implements Clock {
   constructor(
     /** ISO 8601, with an offset. */
@@ -11,6 +18,6 @@ export class FakeClock implements Clock {
   ) {}
 
   getNow(): Date {
-    return new TZDate(Date.parse(this.isoTime), this.timeZone);
+    return new ZonedDate(Date.parse(this.isoTime), this.timeZone);
   }
 }

@@ -1,15 +1,13 @@
-import { memo, useRef, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { colors, radii, spacing } from '../../config/theme';
+import { colors, spacing } from '../../config/theme';
 import type { Scan } from '../../types/scan';
-import { AppText } from '../AppText';
 import { TouchableCard } from '../Card';
 import { Icon } from '../Icon';
 import { describeScan, ScanRowContent } from './ScanRowContent';
+import { SwipeToDelete } from './SwipeToDelete';
 
-const DELETE_ACTION_WIDTH = 88;
 const ACCESSIBILITY_ACTIONS = [{ name: 'delete', label: 'Delete scan' }];
 
 interface ScanRowProps {
@@ -18,32 +16,13 @@ interface ScanRowProps {
   onRequestDelete: (scan: Scan) => void;
 }
 
-function renderDeleteAction(): ReactElement {
-  return (
-    <View aria-hidden style={styles.deleteAction}>
-      <Icon name="trash-can-outline" color="textOnAccent" />
-      <AppText variant="micro" color="textOnAccent">
-        Delete
-      </AppText>
-    </View>
-  );
-}
-
 /** A swipe, a long press or the screen reader's action asks to delete the scan. */
 export const ScanRow = memo(function ScanRowView(props: ScanRowProps): ReactElement {
   const { scan, onOpen, onRequestDelete } = props;
-  const swipeable = useRef<SwipeableMethods>(null);
   const requestDelete = (): void => onRequestDelete(scan);
 
   return (
-    <Swipeable
-      ref={swipeable}
-      testID={`swipe-${scan.id}`}
-      overshootRight={false}
-      renderRightActions={renderDeleteAction}
-      onSwipeableWillOpen={requestDelete}
-      onSwipeableOpen={() => swipeable.current?.close()}
-    >
+    <SwipeToDelete testID={`swipe-${scan.id}`} onSwipe={requestDelete}>
       <TouchableCard
         aria-label={describeScan(scan)}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
@@ -54,7 +33,7 @@ export const ScanRow = memo(function ScanRowView(props: ScanRowProps): ReactElem
       >
         <ScanRowContent scan={scan} />
       </TouchableCard>
-    </Swipeable>
+    </SwipeToDelete>
   );
 });
 
@@ -85,12 +64,4 @@ export const SelectableScanRow = memo(function SelectableScanRowView(props: {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', padding: spacing.md },
   selectedRow: { borderColor: colors.accentBorder, backgroundColor: colors.accentSurface },
-  deleteAction: {
-    width: DELETE_ACTION_WIDTH,
-    alignItems: 'center',
-    justifyContent: 'center',
-    marginLeft: spacing.sm,
-    borderRadius: radii.card,
-    backgroundColor: colors.error,
-  },
 });
