@@ -1,3 +1,4 @@
+import { measuredFaceSchema } from '../../src/services/schemas/analysis';
 import type { AnalysisResponse, Scan } from '../../src/types/scan';
 import analysisJson from './analysis.json';
 
@@ -5,10 +6,9 @@ import analysisJson from './analysis.json';
 export const SAMPLE_ANALYSIS = analysisJson as AnalysisResponse;
 
 export function createSampleScan(overrides: Partial<Scan> = {}): Scan {
-  const { recommendations: _matches, stylesToAvoid: _avoided, ...measuredFace } = SAMPLE_ANALYSIS;
   const id = overrides.id ?? 'scan-1';
   return {
-    ...measuredFace,
+    ...measuredFaceSchema.parse(SAMPLE_ANALYSIS),
     id,
     createdAt: '2027-01-11T09:30:00.000Z',
     thumbnailPath: `thumbnails/${id}.jpg`,
