@@ -1,7 +1,19 @@
 import type { ReactElement } from 'react';
 
-import { Screen } from '../components/Screen';
+import { AnalysisFailure } from '../components/scan/AnalysisFailure';
+import { AnalysisProgress } from '../components/scan/AnalysisProgress';
+import { useAnalysis } from '../hooks/useAnalysis';
+import { useAppSelector } from '../store/hooks';
+import { selectPhotoSelection } from '../store/slices/scanFlowSlice';
 
-export function AnalyzingScreen(): ReactElement {
-  return <Screen title="Analyzing">{null}</Screen>;
+export function AnalyzingScreen(): ReactElement | null {
+  const failure = useAnalysis();
+  const selection = useAppSelector(selectPhotoSelection);
+
+  if (failure) {
+    return <AnalysisFailure failure={failure} />;
+  }
+  return selection.status === 'ready' ? (
+    <AnalysisProgress photo={selection.photo} cropRect={selection.cropRect} />
+  ) : null;
 }

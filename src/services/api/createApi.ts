@@ -26,14 +26,15 @@ interface PostRequest<Value> {
   signal?: AbortSignal;
 }
 
+const CANCELLED: ApiResult<never> = { ok: false, failure: { code: 'CANCELLED' } };
+const TIMEOUT: ApiFailure = { code: 'TIMEOUT' };
+
 export function createApi(options: ApiOptions): Api {
   const { baseUrl, clock, crashReporter, network, createPhotoForm } = options;
   const client = axios.create({
     baseURL: baseUrl,
-    timeout: REQUEST_TIMEOUT_MS,
     // Expo's fetch rejects a `{uri}` form part; React Native's XMLHttpRequest streams the file.
     adapter: 'xhr',
-    transitional: { clarifyTimeoutError: true },
   });
 
   function recordFailure(path: string, failure: ApiFailure): ApiResult<never> {
@@ -42,12 +43,20 @@ export function createApi(options: ApiOptions): Api {
   }
 
   async function post<Value>(request: PostRequest<Value>): Promise<ApiResult<Value>> {
+    const controller = new AbortController();
+    const abort = (): void => controller.abort();
+    // XMLHttpRequest's own timeout is an idle timeout on iOS, so a slow upload would outlast it.
+    const timer = setTimeout(abort, REQUEST_TIMEOUT_MS);
+    request.signal?.addEventListener('abort', abort);
     try {
+      if (request.signal?.aborted) {
+        return CANCELLED;
+      }
       if (!(await network.isOnline())) {
         return recordFailure(request.path, { code: 'OFFLINE' });
       }
       const response = await client.post(request.path, await request.createBody(), {
-        signal: request.signal,
+        signal: controller.signal,
         headers: {
           'X-Install-Id': request.installId,
           'X-Utc-Offset-Minutes': -clock.getNow().getTimezoneOffset(),
@@ -55,7 +64,14 @@ export function createApi(options: ApiOptions): Api {
       });
       return { ok: true, value: request.responseSchema.parse(response.data) };
     } catch (error) {
-      return recordFailure(request.path, toApiFailure(error));
+      if (request.signal?.aborted) {
+        return CANCELLED;
+      }
+      const failure = controller.signal.aborted ? TIMEOUT : toApiFailure(error);
+      return recordFailure(request.path, failure);
+    } finally {
+      clearTimeout(timer);
+      request.signal?.removeEventListener('abort', abort);
     }
   }
 

@@ -1,17 +1,14 @@
-import { AxiosError, isAxiosError, isCancel } from 'axios';
+import { isAxiosError } from 'axios';
 
 import type { ApiFailure } from '../../types/api';
 import { errorResponseSchema } from './schemas';
 
 export function toApiFailure(error: unknown): ApiFailure {
-  if (isCancel(error)) {
-    return { code: 'CANCELLED' };
-  }
   if (!isAxiosError(error)) {
     return { code: 'INVALID_RESPONSE' };
   }
   if (!error.response) {
-    return { code: error.code === AxiosError.ETIMEDOUT ? 'TIMEOUT' : 'UNREACHABLE' };
+    return { code: 'UNREACHABLE' };
   }
   const body = errorResponseSchema.safeParse(error.response.data);
   if (!body.success) {

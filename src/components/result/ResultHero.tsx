@@ -1,0 +1,74 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg from 'react-native-svg';
+
+import { SHAPE_LABELS } from '../../config/labels';
+import type { LineName } from '../../config/resultText';
+import { colors, gradients, spacing } from '../../config/theme';
+import { useIsCompactScreen } from '../../hooks/useIsCompactScreen';
+import type { Scan } from '../../types/scan';
+import { formatConfidence } from '../../utils/confidence';
+import { AppText } from '../AppText';
+import { Card } from '../Card';
+import { GradientFill } from '../GradientFill';
+import { ShapeIcon } from '../illustrations/ShapeIcon';
+import { ProgressBar } from '../ProgressBar';
+import { ScanThumbnail } from '../ScanThumbnail';
+import { LandmarkLine } from './LandmarkLine';
+
+const LINE_NAMES: LineName[] = ['faceLength', 'foreheadWidth', 'cheekboneWidth', 'jawWidth'];
+
+interface ResultHeroProps {
+  scan: Scan;
+}
+
+export function ResultHero({ scan }: ResultHeroProps): ReactElement {
+  const photoSide = useIsCompactScreen() ? 184 : 248;
+  return (
+    <Card style={styles.card}>
+      <GradientFill colors={gradients.glow} direction="vertical" />
+      <View style={styles.centered}>
+        <ScanThumbnail scan={scan} size={photoSide} hasOutline>
+          <Svg width={photoSide} height={photoSide}>
+            {LINE_NAMES.map(name => (
+              <LandmarkLine
+                key={name}
+                points={scan.landmarks[name]}
+                photoSide={photoSide}
+                color="text"
+                strokeWidth={1}
+                isDashed
+              />
+            ))}
+          </Svg>
+        </ScanThumbnail>
+      </View>
+      <View style={styles.centered}>
+        <AppText variant="caption">Your face shape</AppText>
+        <View style={styles.shape}>
+          <ShapeIcon shape={scan.faceShape} size={36} color={colors.accent} />
+          <AppText variant="display" role="heading">
+            {SHAPE_LABELS[scan.faceShape]}
+          </AppText>
+        </View>
+      </View>
+      <View style={styles.confidence}>
+        <View style={styles.confidenceLabels}>
+          <AppText variant="label" color="textMuted">
+            Confidence
+          </AppText>
+          <AppText variant="label">{formatConfidence(scan.confidence)}</AppText>
+        </View>
+        <ProgressBar fraction={scan.confidence} label="Confidence" />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: spacing.screen, gap: spacing.md, borderColor: colors.accentBorder },
+  centered: { alignItems: 'center' },
+  shape: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  confidence: { gap: 6 },
+  confidenceLabels: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
+});
