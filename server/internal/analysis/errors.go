@@ -1,11 +1,15 @@
 package analysis
 
-import "errors"
+import (
+	"errors"
+
+	"ovalo.app/server/internal/analysis/raster"
+)
 
 // Errors caused by the photo. They can be wrapped, so test them with errors.Is.
 var (
-	ErrInvalidImage  = errors.New("photo is not a readable JPEG")
-	ErrImageTooLarge = errors.New("photo exceeds the maximum side length")
+	ErrInvalidImage  = raster.ErrInvalidImage
+	ErrImageTooLarge = raster.ErrImageTooLarge
 	ErrNoFace        = errors.New("photo contains no face")
 	ErrMultipleFaces = errors.New("photo contains more than one face")
 )

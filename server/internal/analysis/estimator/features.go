@@ -1,0 +1,66 @@
+// Package estimator turns the features of a face into measurements, a shape and scores, with the
+// coefficients that cmd/calibrate fits.
+package estimator
+
+import (
+	"ovalo.app/server/internal/analysis/mesh"
+	"ovalo.app/server/internal/analysis/skin"
+)
+
+// depthWeight scales Z down, because the mesh model infers depth and does not see it.
+const depthWeight = 0.3
+
+// Features are the inputs of the fitted models.
+type Features struct {
+	// Shape is the symmetric part of the aligned mesh, MeshFeatureCount values, followed by the
+	// mesh model's feature map.
+	Shape []float64
+	// Asymmetry is, for each paired feature point, its X and Y offset from the symmetric position.
+	Asymmetry []float64
+	YawDeg    float64
+	Skin      skin.Statistics
+}
+
+// MeshFeatureCount is the number of values in Features.Shape that come from the mesh: X, Y and Z
+// of every fourth point. Neighboring points add nothing, as they move together.
+const MeshFeatureCount = 3 * len(mesh.Mesh{}) / meshPointStride
+
+const meshPointStride = 4
+
+// NewFeatures takes a mesh that is aligned to the canonical one, and its mirror image.
+func NewFeatures(aligned, mirrored *mesh.Mesh, pose mesh.Pose, featureMap []float64, statistics skin.Statistics) Features {
+	features := Features{
+		Shape:  make([]float64, 0, MeshFeatureCount+len(featureMap)),
+		YawDeg: pose.YawDeg,
+		Skin:   statistics,
+	}
+	symmetric := mesh.Average(aligned, mirrored)
+	for index := 0; index < len(symmetric); index += meshPointStride {
+		point := symmetric[index]
+		features.Shape = append(features.Shape, point.X, point.Y, depthWeight*point.Z)
+	}
+	features.Shape = append(features.Shape, featureMap...)
+
+	// The left eye (4 points), brow (3), nostril (2) and half of the mouth (3).
+	for _, index := range []int{33, 133, 159, 145, 70, 105, 107, 129, 98, 61, 40, 91} {
+		features.Asymmetry = append(features.Asymmetry,
+			aligned[index].X-symmetric[index].X, aligned[index].Y-symmetric[index].Y)
+	}
+	return features
+}
+
+// ListSkinTerms returns the unevenness of the skin, followed by the conditions that bias it: tone,
+// white balance, exposure and focus.
+func (f Features) ListSkinTerms() []float64 {
+	s := f.Skin
+	return []float64{
+		(s.ColorUnevenness + s.TextureUnevenness) / 2,
+		s.Luma, s.Redness, s.Yellowness, s.HighlightLuma, s.Sharpness,
+	}
+}
+
+// ListMonochromeSkinTerms is ListSkinTerms without the terms that need color.
+func (f Features) ListMonochromeSkinTerms() []float64 {
+	s := f.Skin
+	return []float64{s.TextureUnevenness, s.Luma, s.HighlightLuma, s.Sharpness}
+}
