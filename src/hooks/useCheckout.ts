@@ -3,15 +3,18 @@ import { useCallback, useEffect, useState } from 'react';
 import { useAppDispatch } from '../store/hooks';
 import { fetchProducts, purchasePlan } from '../store/thunks/billingThunks';
 import type { Product, SubscriptionPlan } from '../types/billing';
+import { useExclusiveTask } from './useExclusiveTask';
 
 export interface Checkout {
   /** Null while loading, and empty when the store gave no prices. */
   products: Product[] | null;
   selectedProduct: Product | undefined;
-  purchaseStatus: 'idle' | 'purchasing' | 'pending';
+  isPurchasing: boolean;
+  /** The store has yet to approve the purchase. */
+  isPending: boolean;
   loadProducts: () => Promise<void>;
   selectPlan: (plan: SubscriptionPlan) => void;
-  purchase: () => Promise<void>;
+  purchase: () => void;
 }
 
 /** The paywall's state. Prices are fetched each time it opens, since eligibility can change. */
@@ -19,7 +22,7 @@ export function useCheckout(): Checkout {
   const dispatch = useAppDispatch();
   const [products, setProducts] = useState<Product[] | null>(null);
   const [selectedPlan, selectPlan] = useState<SubscriptionPlan>('yearly');
-  const [purchaseStatus, setPurchaseStatus] = useState<Checkout['purchaseStatus']>('idle');
+  const [isPending, setIsPending] = useState(false);
   const selectedProduct = products?.find(({ plan }) => plan === selectedPlan) ?? products?.[0];
 
   const loadProducts = useCallback(async () => {
@@ -31,14 +34,12 @@ export function useCheckout(): Checkout {
     void loadProducts();
   }, [loadProducts]);
 
-  async function purchase(): Promise<void> {
-    if (!selectedProduct) {
-      return;
+  const [purchase, isPurchasing] = useExclusiveTask(async () => {
+    if (selectedProduct) {
+      const result = await dispatch(purchasePlan(selectedProduct.plan));
+      setIsPending(result === 'pending');
     }
-    setPurchaseStatus('purchasing');
-    const result = await dispatch(purchasePlan(selectedProduct.plan));
-    setPurchaseStatus(result === 'pending' ? 'pending' : 'idle');
-  }
+  });
 
-  return { products, selectedProduct, purchaseStatus, loadProducts, selectPlan, purchase };
+  return { products, selectedProduct, isPurchasing, isPending, loadProducts, selectPlan, purchase };
 }

@@ -25,7 +25,7 @@ export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>)
     }
   }, [isPro, isFocused, navigation]);
 
-  if (checkout.purchaseStatus === 'pending') {
+  if (checkout.isPending) {
     return <PendingPurchase />;
   }
   return (

@@ -36,12 +36,11 @@ export function formatOffer(product: Product): string | null {
   return `${offer.price.formatted}${rate} for the first ${formatPeriod(duration)}`;
 }
 
-/** What is charged and when, as the stores require it to be stated before a purchase. */
-export function formatRenewalTerms(product: Product): string {
+/** "3-day free trial, then $39.99 per year". */
+export function formatCharges(product: Product): string {
   const regularPrice = `${product.price.formatted} ${formatBillingPeriod(product)}`;
   const offer = formatOffer(product);
-  const charges = offer ? `${offer}, then ${regularPrice}` : regularPrice;
-  return `${charges}. Renews automatically unless you cancel in your store account at least 24 hours before.`;
+  return offer ? `${offer}, then ${regularPrice}` : regularPrice;
 }
 
 /** A year on the yearly plan against a year on the weekly one, rounded down. Null for no saving. */

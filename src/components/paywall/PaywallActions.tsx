@@ -2,10 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing, typography } from '../../config/theme';
+import { RENEWAL_TERMS } from '../../config/paywall';
+import { spacing } from '../../config/theme';
 import type { Checkout } from '../../hooks/useCheckout';
-import { useRestorePurchases } from '../../hooks/useRestorePurchases';
-import { formatRenewalTerms } from '../../utils/pricing';
+import { useExclusiveTask } from '../../hooks/useExclusiveTask';
+import { useAppDispatch } from '../../store/hooks';
+import { restorePurchases } from '../../store/thunks/billingThunks';
+import { formatCharges } from '../../utils/pricing';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 
@@ -16,16 +19,19 @@ interface PaywallActionsProps {
 /** The renewal terms of the selected plan, directly above the button that accepts them. */
 export function PaywallActions({ checkout }: PaywallActionsProps): ReactElement {
   const navigation = useNavigation();
-  const { isRestoring, restore } = useRestorePurchases();
-  const { products, selectedProduct, purchaseStatus, loadProducts, purchase } = checkout;
-  const isPurchasing = purchaseStatus === 'purchasing';
+  const dispatch = useAppDispatch();
+  const [restore, isRestoring] = useExclusiveTask(() => dispatch(restorePurchases()));
+  const { products, selectedProduct, isPurchasing, loadProducts, purchase } = checkout;
   return (
     <>
-      <AppText variant="caption" color="textBody" isCentered style={styles.terms}>
-        {selectedProduct
-          ? formatRenewalTerms(selectedProduct)
-          : 'Pro is optional. You’ll see the price before you confirm anything.'}
-      </AppText>
+      <View style={styles.terms}>
+        <AppText variant="caption" color="text" isCentered>
+          {selectedProduct ? formatCharges(selectedProduct) : 'Pro is optional'}
+        </AppText>
+        <AppText variant="caption" isCentered>
+          {selectedProduct ? RENEWAL_TERMS : 'You’ll see the price before you confirm.'}
+        </AppText>
+      </View>
       {products?.length === 0 ? (
         <Button label="Try again" onPress={loadProducts} />
       ) : (
@@ -52,7 +58,7 @@ export function PaywallActions({ checkout }: PaywallActionsProps): ReactElement 
 }
 
 const styles = StyleSheet.create({
-  terms: { minHeight: 2 * typography.caption.lineHeight },
+  terms: { paddingBottom: spacing.xs },
   links: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -1,5 +1,11 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type LayoutChangeEvent,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, gradients, spacing } from '../../config/theme';
@@ -20,11 +26,16 @@ interface PaywallLayoutProps {
 export function PaywallLayout({ children, footer }: PaywallLayoutProps): ReactElement {
   const insets = useSafeAreaInsets();
   const windowHeight = useWindowDimensions().height;
-  const [footerHeight, setFooterHeight] = useState(0);
-  const isFooterPinned = footerHeight <= windowHeight * MAX_PINNED_FOOTER_FRACTION;
+  const [isFooterPinned, setIsFooterPinned] = useState(true);
+
+  function unpinTallFooter(event: LayoutChangeEvent): void {
+    if (event.nativeEvent.layout.height > windowHeight * MAX_PINNED_FOOTER_FRACTION) {
+      setIsFooterPinned(false);
+    }
+  }
 
   const footerView = (
-    <View onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}>
+    <View onLayout={unpinTallFooter}>
       <ScreenFooter>{footer}</ScreenFooter>
     </View>
   );

@@ -12,7 +12,7 @@ export function PendingPurchase(): ReactElement {
       <EmptyState
         scene="paywall"
         title="Waiting for approval"
-        message="The store is waiting for a parent’s approval or for your payment to clear. Pro turns on by itself once it does, so you can carry on."
+        message="Your purchase needs a parent’s approval or more time to clear. Pro turns on by itself as soon as the store confirms it."
       />
     </PaywallLayout>
   );

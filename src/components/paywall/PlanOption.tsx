@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { PLAN_LABELS } from '../../config/paywall';
 import { colors, radii, spacing } from '../../config/theme';
 import type { Product } from '../../types/billing';
-import { formatBillingPeriod, formatOffer } from '../../utils/pricing';
+import { formatBillingPeriod, formatCharges, formatOffer } from '../../utils/pricing';
 import { AppText } from '../AppText';
 import { Badge } from '../Badge';
 import { Icon } from '../Icon';
@@ -30,16 +30,11 @@ export function PlanOption({
   const name = PLAN_LABELS[product.plan];
   const offer = formatOffer(product);
   const billingPeriod = formatBillingPeriod(product);
-  const spokenParts = [
-    name,
-    offer && `${offer}, then`,
-    `${product.price.formatted} ${billingPeriod}`,
-    savingPercent && `${savingPercent}% less than a year of weekly payments`,
-  ];
+  const saving = savingPercent ? `, ${savingPercent}% less than paying weekly` : '';
   return (
     <Touchable
       role="radio"
-      aria-label={spokenParts.filter(Boolean).join(', ')}
+      aria-label={`${name}, ${formatCharges(product)}${saving}`}
       aria-checked={isSelected}
       disabled={isDisabled}
       onPress={onPress}

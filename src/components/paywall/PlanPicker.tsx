@@ -13,7 +13,7 @@ interface PlanPickerProps {
 }
 
 export function PlanPicker({ checkout }: PlanPickerProps): ReactElement {
-  const { products, selectedProduct, purchaseStatus, selectPlan } = checkout;
+  const { products, selectedProduct, isPurchasing, selectPlan } = checkout;
 
   if (!products) {
     return (
@@ -48,7 +48,7 @@ export function PlanPicker({ checkout }: PlanPickerProps): ReactElement {
           product={product}
           savingPercent={product.plan === 'yearly' ? calculateYearlySavingPercent(products) : null}
           isSelected={product === selectedProduct}
-          isDisabled={purchaseStatus === 'purchasing'}
+          isDisabled={isPurchasing}
           onPress={() => selectPlan(product.plan)}
         />
       ))}

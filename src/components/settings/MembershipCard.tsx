@@ -23,6 +23,7 @@ function ProMembership(): ReactElement {
   const hasFutureExpiry = expiresAt && Date.parse(expiresAt) > clock.getNow().getTime();
   return (
     <Card style={styles.proCard}>
+      <GradientFill colors={gradients.glow} direction="diagonal" />
       <View style={styles.header}>
         <IconDisc name="crown" tone="gold" size={52} />
         <View style={styles.titles}>
@@ -66,7 +67,7 @@ export function MembershipCard(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  proCard: { borderColor: colors.goldBorder, backgroundColor: colors.goldSurface },
+  proCard: { borderColor: colors.goldBorder },
   header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.md },
   titles: { flexGrow: 1, flexShrink: 1, flexBasis: 100, gap: spacing.xxs },
 });

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 
 import { colors } from '../../config/theme';
-import { useRestorePurchases } from '../../hooks/useRestorePurchases';
+import { useExclusiveTask } from '../../hooks/useExclusiveTask';
 import { useAppDispatch } from '../../store/hooks';
-import { openManagementPage } from '../../store/thunks/billingThunks';
+import { openManagementPage, restorePurchases } from '../../store/thunks/billingThunks';
 import { Card } from '../Card';
 import { Divider } from '../Divider';
 import { Icon } from '../Icon';
@@ -12,7 +12,7 @@ import { ListRow } from '../ListRow';
 
 export function SubscriptionSettings(): ReactElement {
   const dispatch = useAppDispatch();
-  const { isRestoring, restore } = useRestorePurchases();
+  const [restore, isRestoring] = useExclusiveTask(() => dispatch(restorePurchases()));
   return (
     <Card>
       <ListRow
