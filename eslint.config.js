@@ -72,7 +72,7 @@ module.exports = [
     languageOptions: { globals: { jest: 'readonly' } },
   },
   {
-    files: ['scripts/**', 'dev/fakeServer/main.ts', '**/*.benchmark.{ts,tsx}'],
+    files: ['scripts/**', 'dev/fakeServer/main.ts', 'dev/preview/**', '**/*.benchmark.{ts,tsx}'],
     rules: { 'no-console': 'off' },
   },
 ];

@@ -9,6 +9,7 @@ const esModulePackages = [
   'd3-',
   'react-error-boundary',
   '@notifee',
+  '@sentry',
 ];
 const [ignoredPackagesPattern, ...otherIgnorePatterns] = transformIgnorePatterns;
 
