@@ -8,7 +8,7 @@ import {
   pressButton,
   type OpenPreviewOptions,
 } from '../support/preview';
-import { pickPhoto, scanPhoto } from '../support/scan';
+import { pickPhoto, scanPhoto, showPortraitOnWebcam } from '../support/scan';
 
 const SECONDS_TO_MIDNIGHT = 14 * 60 * 60;
 
@@ -70,6 +70,7 @@ for (const [fault, visibleText, name] of [
 }
 
 test('camera', async ({ page }) => {
+  await showPortraitOnWebcam(page);
   await openScanSource(page, { camera: { fault: 'captureFails' } });
   await pressButton(page, 'Camera');
   await captureState(page, 'Arm’s length', 'camera');

@@ -2,28 +2,50 @@ import type { Landmarks, MeasurementName, PhotoWarning, ScoreName } from '../typ
 
 export const SCORE_DESCRIPTIONS: Record<ScoreName, string> = {
   overall:
-    'A weighted average of Symmetry, Skin Quality, Jawline and Cheekbones. It sums up this photo; it doesn’t rank you against anyone.',
+    'The average of Symmetry, Skin Quality, Jawline and Cheekbones. It sums up four measurements of this photo, and says nothing about how attractive anyone is.',
   potential:
-    'Your Overall score with the parts that daily care can change set to a reachable level. It’s never below Overall.',
+    'Your Overall score with what care and grooming can change: more even-looking skin, and a little more definition at the jaw and cheekbones. It’s never below Overall.',
   symmetry:
-    'How closely the left and right sides of your features mirror each other, once the tilt and turn of your head are taken out. Every face differs a little from side to side.',
+    'How closely your eyes, brows, nose and mouth mirror each other, once the tilt and turn of your head are taken out. Every face differs a little from side to side, and side lighting adds to it.',
   skinQuality:
-    'How even your skin looks in this photo, compared only with your own tone. Beard, brows, hair and glasses are left out. It isn’t a skin health check.',
+    'How even the color and texture of your cheeks and forehead look, compared only with your own skin tone. Lighting affects it, and it isn’t a skin health check.',
   jawline:
-    'How distinct the line of your jaw is, from its corners to your chin. Higher is more angular and lower is softer.',
+    'How straight your outline runs from ear to chin. Higher is straighter and lower is rounder.',
   cheekbones:
-    'How much your cheekbones stand out from the rest of your face. Higher is more sculpted and lower is softer.',
+    'How wide your cheekbones are next to your forehead and jaw. Higher means they stand out more; lower means a more even outline.',
 };
 
-export const PHOTO_WARNING_TEXTS: Record<PhotoWarning, string> = {
-  slight_turn: 'Your head is turned a little. Look straight at the camera.',
-  open_mouth: 'An open mouth lengthens the jaw. Keep your lips together.',
-  smiling: 'A smile widens the cheeks. Try a relaxed expression.',
-  dim_light: 'The light is dim. Face a window or a lamp.',
-  soft_focus: 'The photo is a little soft. Hold the phone still.',
-  no_color: 'The photo has no color, so Skin Quality is a rough estimate.',
-  jaw_covered: 'Part of your jaw is covered, so its line is estimated.',
-};
+export const PHOTO_WARNING_NOTICES = {
+  slight_turn: {
+    icon: 'axis-z-rotate-clockwise',
+    message:
+      'Your head is turned a little, which can shift the widths. Next time, look straight at the camera.',
+  },
+  open_mouth: {
+    icon: 'emoticon-excited-outline',
+    message: 'An open mouth lengthens the jaw. Next time, keep your lips together.',
+  },
+  smiling: {
+    icon: 'emoticon-happy-outline',
+    message: 'A smile widens the cheeks. A relaxed expression gives the steadiest result.',
+  },
+  dim_light: {
+    icon: 'lightbulb-on-outline',
+    message: 'The light is dim in this photo. Next time, face a window or a lamp.',
+  },
+  soft_focus: {
+    icon: 'blur',
+    message: 'This photo is a little soft. Next time, hold the phone still.',
+  },
+  no_color: {
+    icon: 'invert-colors-off',
+    message: 'This photo has no color, so Skin Quality is only a rough estimate.',
+  },
+  jaw_covered: {
+    icon: 'eye-off-outline',
+    message: 'Part of your jaw is covered, so its line is an estimate.',
+  },
+} as const satisfies Record<PhotoWarning, { icon: string; message: string }>;
 
 export type LineName = Exclude<keyof Landmarks, 'outline' | 'leftPupil' | 'rightPupil'>;
 

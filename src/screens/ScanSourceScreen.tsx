@@ -1,14 +1,11 @@
 import type { ReactElement } from 'react';
 
-import { AppText } from '../components/AppText';
 import { Button } from '../components/Button';
 import { EmptyState } from '../components/EmptyState';
-import { Footnote } from '../components/Footnote';
 import { ButtonRow } from '../components/scan/ButtonRow';
-import { FreeScanNotice } from '../components/scan/FreeScanNotice';
-import { PhotoGuide } from '../components/scan/PhotoGuide';
+import { ScanIntroduction } from '../components/scan/ScanIntroduction';
+import { ScanTerms } from '../components/scan/ScanTerms';
 import { Screen } from '../components/Screen';
-import { PHOTO_PROMISE } from '../config/labels';
 import { useCameraAccess } from '../hooks/useCameraAccess';
 import { useScanNavigation } from '../hooks/useScanNavigation';
 import { useServices } from '../hooks/useServices';
@@ -17,6 +14,7 @@ export function ScanSourceScreen(): ReactElement {
   const { crashReporter, device } = useServices();
   const { access, openCamera } = useCameraAccess();
   const { openLibrary, isLibraryOpen } = useScanNavigation();
+  const canOfferCamera = access === null || access === 'granted';
 
   return (
     <Screen
@@ -37,9 +35,7 @@ export function ScanSourceScreen(): ReactElement {
               onPress={() => device.openSystemSettings().catch(crashReporter.reportError)}
             />
           )}
-          {(access === null || access === 'granted') && (
-            <Button label="Camera" icon="camera-outline" onPress={openCamera} />
-          )}
+          {canOfferCamera && <Button label="Camera" icon="camera-outline" onPress={openCamera} />}
         </ButtonRow>
       }
     >
@@ -57,16 +53,7 @@ export function ScanSourceScreen(): ReactElement {
           message="A clear, straight-on photo from your library works just as well."
         />
       )}
-      {(access === null || access === 'granted') && (
-        <>
-          <AppText variant="headline" role="heading">
-            One clear selfie
-          </AppText>
-          <PhotoGuide />
-          <FreeScanNotice />
-        </>
-      )}
-      <Footnote icon="shield-lock-outline" text={PHOTO_PROMISE} />
+      {canOfferCamera ? <ScanIntroduction /> : <ScanTerms />}
     </Screen>
   );
 }

@@ -2,16 +2,10 @@ import { Fragment, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { MEASUREMENT_LABELS } from '../../config/labels';
-import { RANGE_POSITION_TEXTS } from '../../config/resultText';
 import { colors, radii, spacing } from '../../config/theme';
 import { useIsCompactScreen } from '../../hooks/useIsCompactScreen';
 import { MEASUREMENT_NAMES, type MeasurementName, type Scan } from '../../types/scan';
-import { formatMeasurement } from '../../utils/format';
-import {
-  getMarkerFraction,
-  getRangePosition,
-  TYPICAL_BAND_FRACTION,
-} from '../../utils/typicalRange';
+import { describeMeasurement, TYPICAL_BAND_FRACTION } from '../../utils/typicalRange';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
 import { Divider } from '../Divider';
@@ -30,12 +24,11 @@ interface MeasurementRowProps extends MeasurementsSectionProps {
 
 function MeasurementRow({ scan, name }: MeasurementRowProps): ReactElement {
   const figureSize = useIsCompactScreen() ? 64 : 80;
-  const value = scan.measurements[name];
-  const range = scan.typicalRanges[name];
-  const [valueText, lowText, highText] = [value, range.low, range.high].map(number =>
-    formatMeasurement(name, number),
+  const { valueText, lowText, highText, positionText, markerFraction } = describeMeasurement(
+    name,
+    scan.measurements[name],
+    scan.typicalRanges[name],
   );
-  const positionText = RANGE_POSITION_TEXTS[name][getRangePosition(value, range)];
   return (
     <View
       accessible
@@ -55,7 +48,7 @@ function MeasurementRow({ scan, name }: MeasurementRowProps): ReactElement {
           <View style={styles.track}>
             <View style={styles.typicalBand} />
           </View>
-          <View style={[styles.marker, { left: `${getMarkerFraction(value, range) * 100}%` }]} />
+          <View style={[styles.marker, { left: `${markerFraction * 100}%` }]} />
         </View>
         <View style={styles.labels}>
           <AppText variant="caption" color="textBody" style={styles.label}>

@@ -66,7 +66,7 @@ export function ResultHero({ scan }: ResultHeroProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { padding: spacing.screen, gap: spacing.md, borderColor: colors.accentBorder },
+  card: { padding: spacing.screen, gap: 14, borderColor: colors.accentBorder },
   centered: { alignItems: 'center' },
   shape: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   confidence: { gap: 6 },

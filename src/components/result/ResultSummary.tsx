@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { SHAPE_LABELS } from '../../config/labels';
-import { PHOTO_WARNING_TEXTS } from '../../config/resultText';
+import { PHOTO_WARNING_NOTICES } from '../../config/resultText';
 import { spacing } from '../../config/theme';
 import type { Scan } from '../../types/scan';
 import { isBorderline } from '../../utils/confidence';
@@ -26,14 +26,9 @@ export function ResultSummary({ scan }: ResultSummaryProps): ReactElement {
         />
       )}
       <AppText style={styles.explanation}>{scan.explanation}</AppText>
-      {scan.photoWarnings.length > 0 && (
-        <Notice
-          icon="lightbulb-on-outline"
-          tone="warning"
-          title="About this photo"
-          message={scan.photoWarnings.map(warning => PHOTO_WARNING_TEXTS[warning]).join('\n')}
-        />
-      )}
+      {scan.photoWarnings.map(warning => (
+        <Notice key={warning} tone="warning" {...PHOTO_WARNING_NOTICES[warning]} />
+      ))}
     </>
   );
 }

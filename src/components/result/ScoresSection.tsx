@@ -76,7 +76,7 @@ export function ScoresSection({ scan }: ScoresSectionProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.lg, paddingTop: spacing.screen },
+  card: { gap: spacing.lg, paddingTop: spacing.screen, marginBottom: spacing.sm },
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.lg },
   // Three columns, or fewer when large text widens a label.
   cell: { flexGrow: 1, minWidth: '33%', alignItems: 'center', gap: spacing.sm },

@@ -18,7 +18,7 @@ export function CroppedPhoto({ photo, crop, boxSide }: CroppedPhotoProps): React
     transform: getCropTransform(crop.get(), photo, boxSide),
   }));
   return (
-    <View aria-hidden style={{ width: boxSide, height: boxSide }}>
+    <View aria-hidden testID="crop-box" style={{ width: boxSide, height: boxSide }}>
       <Animated.View style={[styles.photo, getCoverSize(photo, boxSide), transformStyle]}>
         <Image
           source={{ uri: photo.uri }}

@@ -66,6 +66,6 @@ export function PhotoGuide(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  group: { gap: spacing.sm, marginTop: spacing.xs },
+  group: { gap: spacing.sm, marginVertical: spacing.xs },
   row: { flexDirection: 'row', gap: spacing.md },
 });

@@ -57,7 +57,7 @@ export function pickLibraryPhoto(): AppThunk<Promise<string | null>> {
         toastShown({
           tone: 'error',
           title: 'Couldn’t get that photo',
-          message: 'Try your library again, or use the camera.',
+          message: 'Try again, or use the camera.',
         }),
       );
       await dispatch(deleteUnusedPhotos());
