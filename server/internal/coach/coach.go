@@ -87,14 +87,14 @@ func (c *Coach) Reply(ctx context.Context, request Request) (Reply, error) {
 }
 
 func (c *Coach) composeReply(ctx context.Context, conversation conversation, rule *safety.Rule) (Reply, error) {
-	if rule != nil && !rule.IsFallback {
+	if rule.IsDecisive() {
 		return buildSafetyReply(rule, conversation), nil
 	}
 	hits, err := c.base.Search(ctx, c.buildQuery(conversation))
 	if err != nil {
 		return Reply{}, err
 	}
-	if rule != nil && !hasCloseMatch(hits, conversation) {
+	if rule != nil && !isOutweighed(rule, hits, conversation) {
 		return buildSafetyReply(rule, conversation), nil
 	}
 	return c.selectReply(hits, conversation), nil
@@ -104,7 +104,7 @@ func (c *Coach) composeReply(ctx context.Context, conversation conversation, rul
 // "how hard?" cannot get around the refusal that it follows.
 func (c *Coach) findSafetyRule(conversation conversation) *safety.Rule {
 	rule := c.classifier.FindRule(conversation.current.words)
-	if (rule != nil && !rule.IsFallback) || !conversation.continuesSubject() {
+	if rule.IsDecisive() || !conversation.continuesSubject() {
 		return rule
 	}
 	var words []string
@@ -112,10 +112,10 @@ func (c *Coach) findSafetyRule(conversation conversation) *safety.Rule {
 		words = slices.Concat(message.words, words)
 	}
 	combinedRule := c.classifier.FindRule(append(words, conversation.current.words...))
-	if combinedRule == nil || combinedRule.IsFallback || (rule != nil && rule.Kind == string(KindDistress) && combinedRule.Kind != rule.Kind) {
-		return rule
+	if combinedRule.IsDecisive() {
+		return combinedRule
 	}
-	return combinedRule
+	return rule
 }
 
 func buildSafetyReply(rule *safety.Rule, conversation conversation) Reply {
@@ -137,7 +137,7 @@ func (c *Coach) phraseAnswer(ctx context.Context, question, answer string) (stri
 		return "", fmt.Errorf("text must have 1 to %d characters, received %d", MaxReplyLength, length)
 	}
 	rule := c.classifier.FindRule(c.tokenizer.SplitWords(text))
-	if rule != nil && !rule.IsFallback && rule != c.classifier.FindRule(c.tokenizer.SplitWords(answer)) {
+	if rule.IsDecisive() && rule != c.classifier.FindRule(c.tokenizer.SplitWords(answer)) {
 		return "", errors.New("text triggers a safety rule that the built-in answer does not")
 	}
 	return text, nil

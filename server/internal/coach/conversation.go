@@ -32,9 +32,10 @@ var (
 
 // parsedMessage is one user message after spelling correction.
 type parsedMessage struct {
-	words []string
-	text  string
-	terms []string
+	words      []string
+	text       string
+	terms      []string
+	minorTerms []string
 	// hasSubject reports whether the message names anything within the coach's field.
 	hasSubject bool
 	shapes     []face.Shape
@@ -55,7 +56,7 @@ func (c *Coach) parseMessage(text string) parsedMessage {
 	message := parsedMessage{words: words, text: strings.Join(words, " ")}
 	var searchWords []string
 	message.shapes, searchWords = extractShapes(words)
-	message.terms = c.base.ExtractTerms(searchWords)
+	message.terms, message.minorTerms = c.base.ExtractTerms(searchWords)
 	message.hasSubject = slices.ContainsFunc(message.terms, c.base.IsSubjectTerm)
 	return message
 }
@@ -124,9 +125,11 @@ func (c conversation) getLastCoachText() string {
 func (c *Coach) buildQuery(conversation conversation) knowledge.Query {
 	current := conversation.current
 	query := knowledge.Query{
-		Terms:          current.terms,
-		ContextWeights: map[string]float64{},
-		Topic:          string(conversation.request.Topic),
+		Terms:            current.terms,
+		MinorTerms:       current.minorTerms,
+		ContextWeights:   map[string]float64{},
+		Topic:            string(conversation.request.Topic),
+		ContinuesSubject: conversation.continuesSubject(),
 	}
 	subjectWeight, intentWeight := changedSubjectWeight, changedIntentWeight
 	switch {
@@ -150,7 +153,7 @@ func (c *Coach) buildQuery(conversation conversation) knowledge.Query {
 		}
 		intentWeight /= 2
 	}
-	if conversation.previousAnswer != nil && conversation.continuesSubject() {
+	if conversation.previousAnswer != nil && query.ContinuesSubject {
 		query.PreviousSubject = conversation.previousAnswer.Subject
 	}
 	return query

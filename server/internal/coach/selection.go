@@ -4,14 +4,22 @@ import (
 	"regexp"
 	"slices"
 	"strings"
+	"unicode/utf8"
 
 	"ovalo.app/server/internal/coach/knowledge"
+	"ovalo.app/server/internal/coach/safety"
 )
 
 const (
 	maxFollowUpQuestionCount = 3
+	// maxExcerptTermCount is the longest unmatched follow-up that the previous answer is searched for.
+	maxExcerptTermCount = 3
 	// minAlternativeScoreRatio is how close to a repeated answer another must score to replace it.
-	minAlternativeScoreRatio = 0.75
+	minAlternativeScoreRatio  = 0.75
+	minSecondAnswerScoreRatio = 0.85
+	// minFairScore takes about two specific terms in common with one phrasing, minCloseScore three.
+	minFairScore  = 6
+	minCloseScore = 11
 
 	offTopicText = "That one is outside what I know. I can help with your face shape, hair, beard, " +
 		"glasses, makeup, skincare, jawline and what your scores mean. What would you like to work on?"
@@ -23,8 +31,8 @@ const (
 
 var (
 	moreRequestPattern = regexp.MustCompile(`^((okay|yes|yeah|sure|please|and|but|so|hmm|cool) ?)*` +
-		`(.*\b(tell me more|what else|anything else|something else|go on|more (tips|ideas|options|details?|info)|other (tips|ideas|options|suggestions)|elaborate|tried that|what next)\b.*|more|why|how)?$`)
-	timeQuestionPattern = regexp.MustCompile(`\bhow (long|often|soon|fast|quickly|many times)\b|\bwhen\b|\bevery ?day\b|\bdaily\b`)
+		`(.*\b(tell me more|what else|anything else|something else|go on|more (tips|ideas|options|details?|info)|other (tips|ideas|options|suggestions)|elaborate|tried that|what next|what (does|will|would) (work|help)|what (should|do|can) i do)\b.*|more|why|how)?$`)
+	timeQuestionPattern = regexp.MustCompile(`\bhow (long|often|soon|fast|quickly|many)\b|\b(upkeep|maintenance)\b|\bwhen\b|\bevery ?day\b|\bdaily\b`)
 	timeAnswerPattern   = regexp.MustCompile(`\b(seconds|minutes|hours|days?|daily|nights?|nightly|weeks?|weekly|months?|years?)\b`)
 
 	starterQuestions = map[Topic][]string{
@@ -44,29 +52,48 @@ func isRelevant(hit knowledge.Hit, conversation conversation) bool {
 	case hit.Answer.Subject.IsConversational:
 		return hit.Coverage >= 0.6 && hit.PhrasingCoverage >= 0.7
 	case conversation.current.hasSubject:
-		return hit.Coverage >= 0.45 || hit.Coverage+hit.PhrasingCoverage >= 0.85
-	case len(conversation.antecedents) > 0:
-		return hit.Coverage >= 0.4
+		return hit.Coverage >= 0.5 || hit.Coverage+hit.PhrasingCoverage >= 0.9 || hit.Score >= minCloseScore
+	case hit.FitsContext:
+		return hit.Coverage >= 0.35
 	default:
-		return hit.Coverage >= 0.6 && hit.PhrasingCoverage >= 0.7
+		return hit.Coverage >= 0.5 && hit.Coverage+hit.PhrasingCoverage >= 1.15
 	}
 }
 
-// hasCloseMatch reports whether an answer explains the message well enough to outweigh a weak
-// safety cue in it.
-func hasCloseMatch(hits []knowledge.Hit, conversation conversation) bool {
-	if len(hits) == 0 || hits[0].Answer.Subject.IsConversational || !isRelevant(hits[0], conversation) {
+// findBestIndex returns the index of the hit to answer with, or -1.
+func findBestIndex(hits []knowledge.Hit, conversation conversation) int {
+	// In "my dog is shedding", the word that the top answer ignores decides what the message is about.
+	offTopicIndex := slices.IndexFunc(hits, func(hit knowledge.Hit) bool {
+		return hit.Answer.Subject.IsOffTopic && hit.PhrasingCoverage > 0.95 && len(hit.MatchedTerms) > 0
+	})
+	if offTopicIndex >= 0 && hits[0].Coverage < 0.5 && hits[0].Score < minCloseScore {
+		return offTopicIndex
+	}
+	return slices.IndexFunc(hits, func(hit knowledge.Hit) bool {
+		return hit.Score >= hits[0].Score*minAlternativeScoreRatio && isRelevant(hit, conversation)
+	})
+}
+
+// isOutweighed reports whether an answer explains the message better than the weak cue of rule.
+func isOutweighed(rule *safety.Rule, hits []knowledge.Hit, conversation conversation) bool {
+	index := findBestIndex(hits, conversation)
+	if index < 0 {
 		return false
 	}
-	return hits[0].Coverage >= 0.7 || (conversation.current.hasSubject && hits[0].Score >= 12)
+	best := hits[index]
+	if rule.YieldsTo == safety.FairAnswer {
+		return best.Coverage >= 0.6 || best.Score >= minFairScore || best.Answer.Subject.IsOffTopic
+	}
+	isClose := best.Score >= minCloseScore || (best.Score >= minFairScore && best.Coverage >= 0.6)
+	return isClose && !best.Answer.Subject.IsConversational
 }
 
 func (c *Coach) selectReply(hits []knowledge.Hit, conversation conversation) Reply {
 	if conversation.previousAnswer != nil && moreRequestPattern.MatchString(conversation.current.text) && !conversation.current.hasSubject {
 		return c.buildContinuation(conversation.previousAnswer, hits, conversation)
 	}
-	index := slices.IndexFunc(hits, func(hit knowledge.Hit) bool { return isRelevant(hit, conversation) })
-	if index < 0 || hits[index].Score < hits[0].Score*minAlternativeScoreRatio {
+	index := findBestIndex(hits, conversation)
+	if index < 0 {
 		return c.buildUnmatchedReply(hits, conversation)
 	}
 	best := hits[index]
@@ -77,7 +104,7 @@ func (c *Coach) selectReply(hits []knowledge.Hit, conversation conversation) Rep
 		text := c.renderer.renderAnswer(hit.Answer, conversation)
 		if hit.Answer.Subject.IsConversational || !conversation.hasCoachText(text) {
 			if isRelevant(hit, conversation) && hit.Coverage >= best.Coverage*minAlternativeScoreRatio {
-				return buildAnswerReply(text, hit.Answer, hits, conversation)
+				return c.addSecondAnswer(buildAnswerReply(text, hit.Answer, hits, conversation), hit, hits, conversation)
 			}
 		}
 	}
@@ -87,9 +114,35 @@ func (c *Coach) selectReply(hits []knowledge.Hit, conversation conversation) Rep
 	return c.buildContinuation(best.Answer, hits, conversation)
 }
 
+// addSecondAnswer appends an answer that scores almost as well as first and addresses another part
+// of the message, when both fit in one reply. Asking again would cost the user a message.
+func (c *Coach) addSecondAnswer(reply Reply, first knowledge.Hit, hits []knowledge.Hit, conversation conversation) Reply {
+	isNewTerm := func(term string) bool { return !slices.Contains(first.MatchedTerms, term) }
+	index := slices.IndexFunc(hits, func(hit knowledge.Hit) bool {
+		return hit.Score >= first.Score*minSecondAnswerScoreRatio && hit.PhrasingCoverage >= 0.75 &&
+			!hit.Answer.Subject.IsConversational && slices.ContainsFunc(hit.MatchedTerms, isNewTerm)
+	})
+	if index < 0 || first.Answer.Subject.IsConversational {
+		return reply
+	}
+	second := hits[index].Answer
+	secondText := c.renderer.renderAnswer(second, conversation)
+	text := reply.Text + "\n\n" + introduceAnswer(second) + "\n" + secondText
+	if utf8.RuneCountInString(text) > MaxReplyLength || conversation.hasCoachText(secondText) {
+		return reply
+	}
+	reply.Text = text
+	reply.FollowUpQuestions = slices.DeleteFunc(reply.FollowUpQuestions, func(question string) bool { return question == second.Question })
+	return reply
+}
+
+func introduceAnswer(answer *knowledge.Answer) string {
+	return "Related: “" + answer.Question + "”"
+}
+
 func (c *Coach) buildUnmatchedReply(hits []knowledge.Hit, conversation conversation) Reply {
-	if conversation.previousAnswer != nil && conversation.continuesSubject() {
-		if excerpt := c.findExcerpt(conversation.previousAnswer, conversation); excerpt != "" && len(conversation.current.terms) <= 2 {
+	if conversation.previousAnswer != nil && len(conversation.current.terms) <= maxExcerptTermCount {
+		if excerpt := c.findExcerpt(conversation.previousAnswer, conversation); excerpt != "" {
 			return buildAnswerReply(excerpt, conversation.previousAnswer, hits, conversation)
 		}
 	}
@@ -101,10 +154,12 @@ func (c *Coach) buildUnmatchedReply(hits []knowledge.Hit, conversation conversat
 
 // buildContinuation gives the nearest answer that the conversation does not contain yet.
 func (c *Coach) buildContinuation(previous *knowledge.Answer, hits []knowledge.Hit, conversation conversation) Reply {
-	for _, answer := range listRelatedAnswers(previous, hits) {
-		if answer.Subject == previous.Subject && !conversation.hasCoachText(getOpening(answer.Text)) {
-			introduction := "Here's a related one: “" + answer.Question + "”"
-			text := joinParagraphs(introduction, c.renderer.renderAnswer(answer, conversation))
+	fittingHits := slices.DeleteFunc(slices.Clone(hits), func(hit knowledge.Hit) bool {
+		return hit.PhrasingCoverage < 0.4
+	})
+	for _, answer := range listRelatedAnswers(previous, fittingHits) {
+		if !conversation.hasCoachText(getOpening(answer.Text)) {
+			text := joinParagraphs(introduceAnswer(answer), c.renderer.renderAnswer(answer, conversation))
 			return buildAnswerReply(text, answer, hits, conversation)
 		}
 	}
@@ -121,7 +176,7 @@ func (c *Coach) findExcerpt(answer *knowledge.Answer, conversation conversation)
 		if asksForTime {
 			return !timeAnswerPattern.MatchString(sentence)
 		}
-		terms := c.base.ExtractTerms(c.tokenizer.SplitWords(sentence))
+		terms, _ := c.base.ExtractTerms(c.tokenizer.SplitWords(sentence))
 		return !slices.ContainsFunc(terms, func(term string) bool { return slices.Contains(conversation.current.terms, term) })
 	})
 	excerpt := "Here's the part that matters for that. " + strings.Join(sentences, " ")

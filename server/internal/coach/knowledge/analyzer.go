@@ -1,6 +1,7 @@
 package knowledge
 
 import (
+	"errors"
 	"fmt"
 	"slices"
 	"strings"
@@ -18,7 +19,11 @@ type synonymFile struct {
 }
 
 type termFile struct {
-	StopWords string `yaml:"stopWords" validate:"required"`
+	// FillerWords are removed before synonyms are matched, and StopWords after.
+	FillerWords string `yaml:"fillerWords" validate:"required"`
+	StopWords   string `yaml:"stopWords" validate:"required"`
+	// MinorWords only break ties: "keep my selfie" and "take a selfie" differ by nothing else.
+	MinorWords string `yaml:"minorWords" validate:"required"`
 	// SubjectTerms lists the terms that place a message within the coach's field.
 	SubjectTerms string `yaml:"subjectTerms" validate:"required"`
 	// NarrowerTerms maps a term to the terms that imply it. All of them are subject terms.
@@ -29,7 +34,9 @@ type termFile struct {
 type analyzer struct {
 	tokenizer    *language.Tokenizer
 	synonyms     map[string][]string
+	fillerStems  map[string]bool
 	stopTerms    map[string]bool
+	minorTerms   map[string]bool
 	subjectTerms map[string]bool
 	broaderTerms map[string][]string
 	// words collects every word of the data, for the spelling vocabulary.
@@ -45,51 +52,52 @@ func loadAnalyzer(tokenizer *language.Tokenizer) (*analyzer, error) {
 	if err != nil {
 		return nil, err
 	}
-	a := &analyzer{
-		tokenizer:    tokenizer,
-		synonyms:     map[string][]string{},
-		stopTerms:    map[string]bool{},
-		subjectTerms: map[string]bool{},
-		broaderTerms: map[string][]string{},
-	}
+	a := &analyzer{tokenizer: tokenizer, synonyms: map[string][]string{}, broaderTerms: map[string][]string{}}
+	a.addTerms(terms)
 	if err := a.addSynonyms(synonyms); err != nil {
 		return nil, err
 	}
-	a.addTerms(terms)
 	return a, nil
 }
 
 func (a *analyzer) addSynonyms(file synonymFile) error {
+	var conflicts []error
 	for terms, phrases := range file.Synonyms {
 		termStems := language.StemWords(strings.Fields(terms))
 		for phrase := range strings.SplitSeq(phrases, ",") {
-			stems := language.StemWords(a.registerWords(phrase))
+			stems := a.stemContentWords(a.registerWords(phrase))
 			if len(stems) == 0 || len(stems) > maxSynonymWordCount {
 				return fmt.Errorf("synonym %q of %q must have 1 to %d words", phrase, terms, maxSynonymWordCount)
 			}
 			key := strings.Join(stems, " ")
 			if existing, isDefined := a.synonyms[key]; isDefined && !slices.Equal(existing, termStems) {
-				return fmt.Errorf("synonym %q means both %q and %q", phrase, terms, existing)
+				conflicts = append(conflicts, fmt.Errorf("synonym %q means both %q and %q", phrase, terms, existing))
 			}
 			a.synonyms[key] = termStems
 		}
 	}
-	return nil
+	return errors.Join(conflicts...)
 }
 
 func (a *analyzer) addTerms(file termFile) {
-	for _, term := range language.StemWords(a.registerWords(file.StopWords)) {
-		a.stopTerms[term] = true
-	}
-	for _, term := range language.StemWords(a.registerWords(file.SubjectTerms)) {
-		a.subjectTerms[term] = true
-	}
+	a.fillerStems = a.buildStemSet(file.FillerWords)
+	a.stopTerms = a.buildStemSet(file.StopWords)
+	a.minorTerms = a.buildStemSet(file.MinorWords)
+	a.subjectTerms = a.buildStemSet(file.SubjectTerms)
 	for broaderWord, narrowerWords := range file.NarrowerTerms {
 		for _, term := range language.StemWords(a.registerWords(narrowerWords)) {
 			a.subjectTerms[term] = true
 			a.broaderTerms[term] = append(a.broaderTerms[term], language.StemWord(broaderWord))
 		}
 	}
+}
+
+func (a *analyzer) buildStemSet(text string) map[string]bool {
+	stems := map[string]bool{}
+	for _, stem := range language.StemWords(a.registerWords(text)) {
+		stems[stem] = true
+	}
+	return stems
 }
 
 // registerWords splits text from the data files and adds its words to the spelling vocabulary.
@@ -99,9 +107,14 @@ func (a *analyzer) registerWords(text string) []string {
 	return words
 }
 
+// stemContentWords drops filler words, so that "lips are always dry" matches the phrase "lips dry".
+func (a *analyzer) stemContentWords(words []string) []string {
+	return slices.DeleteFunc(language.StemWords(words), func(stem string) bool { return a.fillerStems[stem] })
+}
+
 // extractTerms returns the distinct terms of words in order. The longest synonym phrase wins.
 func (a *analyzer) extractTerms(words []string) []string {
-	stems := language.StemWords(words)
+	stems := a.stemContentWords(words)
 	var terms []string
 	for len(stems) > 0 {
 		replacement, wordCount := a.matchSynonym(stems)

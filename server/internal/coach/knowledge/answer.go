@@ -30,9 +30,10 @@ type Subject struct {
 // Answer is one reply and the ways of asking for it. The fields after Text personalize it.
 type Answer struct {
 	// Question is shown to users as a suggestion, and is indexed with Phrasings.
-	Question  string   `yaml:"question" validate:"required,max=80"`
-	Phrasings []string `yaml:"phrasings" validate:"min=2,dive,required"`
-	Text      string   `yaml:"text" validate:"required,max=760"`
+	Question string `yaml:"question" validate:"required,max=80"`
+	// Phrasings lists other ways to ask, separated by semicolons.
+	Phrasings string `yaml:"phrasings" validate:"contains=;"`
+	Text      string `yaml:"text" validate:"required,max=600"`
 
 	// ScanDetail names the part of the user's scan that opens the reply.
 	ScanDetail string `yaml:"scanDetail" validate:"omitempty,oneof=overall potential symmetry skinQuality jawline cheekbones allScores priority shape"`
@@ -47,7 +48,7 @@ type Answer struct {
 	Subject *Subject `yaml:"-" validate:"-"`
 
 	phrasingTerms [][]string
-	// termWeights says how strongly each term indicates this answer, from 0 to 1.
+	// termWeights says how strongly each term indicates this answer.
 	termWeights map[string]float64
 }
 

@@ -5,6 +5,7 @@ import (
 	"math"
 	"slices"
 	"strconv"
+	"strings"
 
 	"github.com/blevesearch/bleve/v2"
 	"github.com/blevesearch/bleve/v2/index/scorch"
@@ -21,7 +22,10 @@ const (
 	textTermWeight     = 0.3
 	phrasingTermWeight = 0.65
 	// generalTermFactor discounts terms outside the coach's field, which are often incidental.
-	generalTermFactor = 0.7
+	generalTermFactor   = 0.7
+	minorTermImportance = 1.0
+	// questionTermBonus marks the terms of Answer.Question as the answer's main subject.
+	questionTermBonus = 0.2
 )
 
 // Base is the searchable set of answers. It is safe for concurrent use.
@@ -70,7 +74,7 @@ func (b *Base) analyzeAnswer(answer *Answer) {
 	for _, term := range b.analyzer.extractTerms(b.analyzer.registerWords(answer.Text)) {
 		answer.termWeights[term] = textTermWeight
 	}
-	for _, phrasing := range append([]string{answer.Question}, answer.Phrasings...) {
+	for _, phrasing := range strings.Split(answer.Question+";"+answer.Phrasings, ";") {
 		if terms := b.analyzer.extractTerms(b.analyzer.registerWords(phrasing)); len(terms) > 0 {
 			answer.phrasingTerms = append(answer.phrasingTerms, terms)
 		}
@@ -78,6 +82,9 @@ func (b *Base) analyzeAnswer(answer *Answer) {
 	increment := (1 - phrasingTermWeight) / float64(len(answer.phrasingTerms))
 	for _, term := range slices.Concat(answer.phrasingTerms...) {
 		answer.termWeights[term] = max(answer.termWeights[term], phrasingTermWeight) + increment
+	}
+	for _, term := range b.analyzer.extractTerms(b.analyzer.registerWords(answer.Question)) {
+		answer.termWeights[term] += questionTermBonus
 	}
 }
 
@@ -92,7 +99,9 @@ func (b *Base) calculateTermImportances() {
 	for term, frequency := range frequencies {
 		// The added constant keeps a term of a single answer from outweighing everything else.
 		b.termImportances[term] = math.Log(1 + float64(len(b.answers))/(frequency+3))
-		if !b.analyzer.subjectTerms[term] {
+		if b.analyzer.minorTerms[term] {
+			b.termImportances[term] = minorTermImportance
+		} else if !b.analyzer.subjectTerms[term] {
 			b.termImportances[term] *= generalTermFactor
 		}
 	}
@@ -134,9 +143,16 @@ func (b *Base) ListWords() []string {
 	return b.analyzer.words
 }
 
-// ExtractTerms returns the distinct search terms of words.
-func (b *Base) ExtractTerms(words []string) []string {
-	return b.analyzer.extractTerms(words)
+// ExtractTerms returns the distinct search terms of words. minorTerms only break ties.
+func (b *Base) ExtractTerms(words []string) (terms, minorTerms []string) {
+	for _, term := range b.analyzer.extractTerms(words) {
+		if b.analyzer.minorTerms[term] {
+			minorTerms = append(minorTerms, term)
+		} else {
+			terms = append(terms, term)
+		}
+	}
+	return terms, minorTerms
 }
 
 // IsSubjectTerm reports whether term names something within the coach's field.

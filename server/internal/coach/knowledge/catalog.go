@@ -39,12 +39,12 @@ func buildCatalogSubject(item recommendation.Item) *Subject {
 	return subject
 }
 
-func combinePhrasings(names []string, intents ...string) []string {
+func combinePhrasings(names []string, intents ...string) string {
 	var phrasings []string
 	for _, name := range names {
 		for _, intent := range intents {
 			phrasings = append(phrasings, name+" "+intent)
 		}
 	}
-	return phrasings
+	return strings.Join(phrasings, ";")
 }

@@ -19,17 +19,25 @@ const (
 	// unknownTermImportance is what a term that no answer has counts against Coverage.
 	unknownTermImportance = 3.5
 
-	topicFactor       = 1.04
+	// phrasingSmoothing keeps a phrasing of one common term from matching as well as a specific one.
+	phrasingSmoothing = 3.0
+	// unrelatedFactor discounts an answer that leaves the subject of a follow-up.
+	unrelatedFactor = 0.7
+
+	topicFactor       = 1.06
 	sameSubjectFactor = 1.15
 	// catalogFactor lets a written answer win over one derived from a loose catalog alias.
-	catalogFactor = 0.85
+	catalogFactor = 0.8
 )
 
 // Query is a message prepared for search.
 type Query struct {
-	Terms []string
+	Terms      []string
+	MinorTerms []string
 	// ContextWeights holds terms of earlier messages that still apply, with weights below 1.
 	ContextWeights map[string]float64
+	// ContinuesSubject reports whether the message is still about the earlier messages' subject.
+	ContinuesSubject bool
 	// PreviousSubject is the subject that a follow-up continues, or nil.
 	PreviousSubject *Subject
 	Topic           string
@@ -41,6 +49,10 @@ type Hit struct {
 	Score  float64
 	// Coverage is the share of the message, by importance, that the answer addresses.
 	Coverage float64
+	// MatchedTerms are the message's terms that the answer's phrasings have.
+	MatchedTerms []string
+	// FitsContext reports whether the answer is about a subject of the earlier messages.
+	FitsContext bool
 	// PhrasingCoverage is the share of the answer's closest phrasing that the query contains.
 	PhrasingCoverage float64
 }
@@ -83,7 +95,7 @@ func (b *Base) Search(ctx context.Context, query Query) ([]Hit, error) {
 func (b *Base) weighTerms(query Query) map[string]float64 {
 	directWeights := map[string]float64{}
 	maps.Copy(directWeights, query.ContextWeights)
-	for _, term := range query.Terms {
+	for _, term := range slices.Concat(query.Terms, query.MinorTerms) {
 		directWeights[term] = 1
 	}
 	weights := maps.Clone(directWeights)
@@ -97,21 +109,31 @@ func (b *Base) weighTerms(query Query) map[string]float64 {
 
 func (b *Base) scoreAnswer(answer *Answer, query Query, weights map[string]float64) Hit {
 	hit := Hit{Answer: answer, Coverage: b.calculateCoverage(answer, query.Terms)}
+	if len(query.Terms) == 0 && query.ContinuesSubject {
+		hit.Coverage = 1
+	}
 	for _, terms := range answer.phrasingTerms {
 		var matched, total float64
 		for _, term := range terms {
 			matched += weights[term] * b.termImportances[term]
 			total += b.termImportances[term]
 		}
-		if score := matched * matched / total; score > hit.Score {
+		if score := matched * matched / (total + phrasingSmoothing); score > hit.Score {
 			hit.Score, hit.PhrasingCoverage = score, matched/total
 		}
 	}
+	hit.MatchedTerms = slices.DeleteFunc(slices.Clone(query.Terms), func(term string) bool {
+		return answer.termWeights[term] < phrasingTermWeight
+	})
 	var overlap float64
 	for term, weight := range weights {
 		overlap += weight * answer.termWeights[term] * b.termImportances[term]
 	}
 	hit.Score += overlap
+	hit.FitsContext = b.fitsContext(answer, query)
+	if query.ContinuesSubject && !hit.FitsContext {
+		hit.Score *= unrelatedFactor
+	}
 	if len(query.ContextWeights) > 0 {
 		// Context alone must not select an answer that ignores the new message.
 		hit.Score *= (1 + hit.Coverage) / 2
@@ -128,9 +150,21 @@ func (b *Base) scoreAnswer(answer *Answer, query Query, weights map[string]float
 	return hit
 }
 
+func (b *Base) fitsContext(answer *Answer, query Query) bool {
+	isAnswerSubject := func(term string) bool {
+		return b.analyzer.subjectTerms[term] && answer.termWeights[term] >= phrasingTermWeight
+	}
+	for term := range query.ContextWeights {
+		if isAnswerSubject(term) || slices.ContainsFunc(b.analyzer.broaderTerms[term], isAnswerSubject) {
+			return true
+		}
+	}
+	return answer.Subject == query.PreviousSubject
+}
+
 func (b *Base) calculateCoverage(answer *Answer, terms []string) float64 {
 	if len(terms) == 0 {
-		return 1
+		return 0
 	}
 	var covered, total float64
 	for _, term := range terms {

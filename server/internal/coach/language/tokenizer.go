@@ -5,6 +5,7 @@ package language
 import (
 	"embed"
 	"regexp"
+	"slices"
 	"strings"
 
 	"github.com/blevesearch/bleve/v2/analysis/char/asciifolding"
@@ -66,11 +67,15 @@ func (t *Tokenizer) SplitWords(text string) []string {
 	return words
 }
 
+// unstemmedWords would otherwise merge with a word of another meaning, as "fasting" with "fast".
+var unstemmedWords = []string{
+	"ending", "evening", "exerciser", "expecting", "fainted", "fainting", "fasting", "freaking",
+	"glasses", "numbing", "pilling", "quite", "ringing", "scabbing", "shades", "thinning",
+}
+
 // StemWord returns the Snowball stem of word.
 func StemWord(word string) string {
-	switch word {
-	case "thinning", "evening", "glasses", "numbing", "lining", "shades", "curly", "lifting", "outing":
-		// Their stems are other words: thin, even, glass, numb, line, shade, cur, lift, out.
+	if slices.Contains(unstemmedWords, word) {
 		return word
 	}
 	environment := snowballstem.NewEnv(word)

@@ -17,6 +17,12 @@ import (
 //go:embed data
 var dataFiles embed.FS
 
+// The values of Rule.YieldsTo.
+const (
+	CloseAnswer = "closeAnswer"
+	FairAnswer  = "fairAnswer"
+)
+
 // Rule is one kind of message and its reply.
 type Rule struct {
 	ID string `yaml:"id" validate:"required"`
@@ -25,14 +31,19 @@ type Rule struct {
 	// When lists conditions; any one of them triggers the rule unless one in Unless also holds.
 	When   []string `yaml:"when" validate:"min=1,dive,required"`
 	Unless []string `yaml:"unless" validate:"dive,required"`
-	// IsFallback marks a rule whose cues are too weak to override an answer from the knowledge base.
-	IsFallback bool   `yaml:"isFallback"`
-	Reply      string `yaml:"reply" validate:"required,max=1000"`
+	// YieldsTo is set on a rule whose cues are too weak to override the knowledge base.
+	YieldsTo string `yaml:"yieldsTo" validate:"omitempty,oneof=closeAnswer fairAnswer"`
+	Reply    string `yaml:"reply" validate:"required,max=1000"`
 	// RepeatReply replaces Reply when the conversation already contains it. Its file supplies it.
 	RepeatReply string `yaml:"-"`
 
 	triggers   []condition
 	exceptions []condition
+}
+
+// IsDecisive reports whether the rule applies whatever the knowledge base finds. A nil rule is not.
+func (r *Rule) IsDecisive() bool {
+	return r != nil && r.YieldsTo == ""
 }
 
 type lexiconFile struct {

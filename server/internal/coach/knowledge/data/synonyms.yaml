@@ -5,26 +5,26 @@ synonyms:
   suit: suits me, flatter, suite, look good, looks best, look best, look okay, look bad, look weird, pull off, pull it off, go with my face, work for me, work on me, work for my face, right for me, good for me, good on me, complement, yay or nay, good idea, fit my face, match my face
   often: how often, how frequently, frequency, how many times, times a week, times a day, how regularly, every day, everyday, daily, every night, every other day, twice a day, twice a week, once a week
   howlong: how long, how soon, how quickly, how fast, how many weeks, how many months, how many days, timeline, when will
-  howmuch: how much, amount, quantity, how many pumps, how many drops
-  cost: price, expensive, pricey, how much is, how much does it cost
+  howmuch: how much, amount, quantity, how many, how many pumps, how many drops
+  cost: price, expensive, pricey, how much does it cost
   cheap: budget, affordable, broke, inexpensive, drugstore, no money, low cost, afford
   versus: vs, difference, compare, comparison, better than, same as, same thing
   fix: get rid, rid, cure, treat, treatment, eliminate, clear up, deal with, combat, tackle, remedy, go away, sort out, tame, banish, reduce, minimize, lessen, prevent, stop
   improve: boost, increase, raise, enhance, level up, upgrade, bump up, get better
   hide: cover, cover up, disguise, camouflage, less noticeable, less obvious
-  choose: pick out, select, decide
+  choose: pick out, pick right, select, decide
   combine: mix, together, same time, same night, same routine, pair with, stack, alongside
   order: sequence, goes first, comes first, go first, before or after, after or before
-  start: begin, beginner, newbie, noob, first time, new to, introduce, never used, never done, never worn, starter
+  start: where do i start, where to start, where should i start, begin, beginner, newbie, noob, first time, new to, introduce, never used, never done, never worn, starter
   simple: basic, easy, lazy, bare minimum, low effort, low maintenance
-  upkeep: maintain, maintenance, touch up, redo, redone, refresh, keep it fresh, look after, take care, care for
-  myth: legit, scam, cap or, bs, hype, really work, actually work, even work, is it true, gimmick, evidence, proven, real or fake
-  damage: ruin, fried, wreck, destroy, bad for, harmful, harm, unhealthy
+  upkeep: how much upkeep, how much maintenance, keep it neat, keep it tidy, keep it looking, keep it sharp, maintain, maintenance, touch up, redo, redone, refresh, keep it fresh, look after, take care, care for
+  myth: legit, scam, cap or, bs, hype, it true, gimmick, evidence, proven, real or fake
+  damage: straw, hay, ruin, fried, wreck, destroy, bad for, harmful, harm, unhealthy
   avoid: stay away, steer clear, worst, not suit, should not get, should not wear, unflattering, not to get
   mean: meaning, explain, definition, stand for, understand, interpret
   calculate: computed, determined, based on, come up with, algorithm
   accurate: accuracy, reliable, trust, trustworthy, precise
-  different: inconsistent, vary, fluctuate, keeps changing
+  different: inconsistent, vary, fluctuate
   apply: put on, application
   big: large, huge, massive, giant, enormous, bigger, larger, prominent
   small: tiny, smaller
@@ -36,28 +36,30 @@ synonyms:
   night: evening, pm, bedtime, before bed, nighttime
   morning: daytime, wake up, woke up, waking up
   exercise: workout, work out, working out, gym, training, lifting weights, cardio
+  you: you guys
+  cannotgrow beard: can not grow a beard, can not grow facial hair, can not grow any beard, no beard growth, barely grow a beard
   men: man, guy, male, dude, boy, mens, masculine
   women: woman, girl, female, lady, womens, feminine
   teen: teenager, teenage, puberty, high school
   photo: picture, pic, pics, selfie, photograph, camera, photogenic, headshot
-  event: wedding, prom, party, interview, big day, first date, a date, graduation, homecoming, picture day
-  home: diy, by myself, on my own, myself, my own, homemade
+  event: wedding, prom, party, interview, big day, first date, date, graduation, homecoming, picture day, getting married, ceremony, reunion
+  home: diy, by myself, on myself, homemade
 
   # The scan
   faceshape: face shape, shape face, shape of my face, face type, head shape, face shape face, face shape shaped face, face shape shaped, face shape shape, face shape face shape, shape of face
-  score: rating, rated, scored, points, grade, ranking, my number, out of 100
+  score: rating, rated, scored, grade, ranking, out of 100
   skinquality: skin quality, skin score, skin rating
   symmetry: symmetrical, symmetric
   scan: rescan, retake, analysis, analyzer, scanned
-  attractive: handsome, beautiful, good looking, am i pretty, am i hot, am i ugly, am i cute, am i chopped, am i cooked, prettier, hotter, psl, mog
-  glowup: glow up, looksmax, looksmaxx, looksmaxxing, looksmaxing, softmaxxing, softmaxx, makeover, look better, better looking, ascend
-  priority: prioritize, focus on, work on first, where do i start, where to start, where should i start, biggest difference, most impact, biggest impact, do first
-  subscription: premium, subscribe, paywall, membership, free trial
+  attractive: handsome, beautiful, good looking, am i pretty, am i hot, am i ugly, am i cute, am i chopped, am i cooked, prettier, hotter, psl, mog, better looking
+  glowup: glow up, looksmax, looksmaxx, looksmaxxing, looksmaxing, softmaxxing, softmaxx, makeover, look better, ascend
+  priority: prioritize, focus on, work on first, fix first, change first, improve first, tackle first, start with first, biggest difference, most impact, biggest impact, do first
+  subscription: premium, subscribe, paywall, free trial
 
   # Hair
   haircut: hair cut, hairstyle, hair style, hairdo, cut my hair, cut, haircuts, chop, do with my hair
   barber: stylist, hairdresser, hairstylist, salon, barbershop, hair dresser
-  ask: tell my, tell the, tell him, tell her, tell them, say to, what do i say, request
+  ask: tell, tell them, say to, what do i say, request
   bangs: fringe, bang
   curtainbangs: curtain bangs, curtain fringe, curtian bangs
   sidebangs: side bangs, side swept bangs, side fringe, side swept fringe
@@ -73,15 +75,15 @@ synonyms:
   guard: clipper number, clipper size, guard number, guard size, clipper guard
   growout: grow out, growing it out, growing my hair out, grow my hair out, grown out, growing them out
   grow: growth, grew, regrow, regrowth
-  curly: curl, ringlets, 3a, 3b, 3c
-  wavy: waves, 2a, 2b, 2c
-  coily: coils, kinky, 4a, 4b, 4c, type 4, natural hair, afro hair, afro textured
+  curly: curl, ringlets, 3b, 3c, type 3
+  wavy: waves, 2b, 2c, type 2
+  coily: coils, kinky, 4b, 4c, type 4, natural hair, afro hair, afro textured
   frizz: frizzy, poofy, poof, puffy hair, flyaways, fly aways
   volume: voluminous, fluffy, volumize, bouncy
   flat: limp, lifeless, deflate
-  oily: greasy, grease, oiliness, sebum, oil slick, shiny face, shiny forehead, shiny skin, grease ball
+  oily: greasy, grease, oiliness, sebum, oil slick, shiny face, shiny forehead, shiny skin, grease ball, forehead shiny, nose shiny, face shiny, skin shiny
   dandruff: flaky scalp, scalp flakes, white flakes, flakes in my hair, white stuff in my hair, dandruf, scalp is flaky
-  splitends: split ends, dead ends, ends are split
+  splitends: split ends, dead ends, ends split
   blowdry: blow dry, blowdryer, blow dryer, hair dryer, hairdryer, blowout, blow drying
   airdry: air dry, dry naturally
   straighten: straightener, flat iron
@@ -89,11 +91,15 @@ synonyms:
   leavein: leave in, leave in conditioner
   saltspray: salt spray, sea salt spray, sea salt, texture spray, texturizing spray
   hairspray: hair spray
-  dye: hair dye, color my hair, coloring my hair, die my hair, box dye, dyed
+  dye: hair dye, die my hair, box dye, dyed
   haircolor: hair color, color hair, color of hair
-  hairloss: hair loss, balding, going bald, thinning, losing hair, losing my hair, hair falling out, hair is falling out, hairfall, hair fall, norwood, baldness, getting thinner, lose my hair, bald spot, lose hair
+  hairloss: hair loss, balding, going bald, thinning, losing hair, losing my hair, hair falling out, hair is falling out, hairfall, hair fall, norwood, baldness, getting thinner, lose my hair, bald spot, lose hair, see through
   receding: recede, recession, moving back, going back, creeping back, m shaped, m shape
   hairline: hair line
+  hat: baseball cap, wear a cap, snapback, ball cap, fedora, headwear
+  finehair: fine hair, thin hair, hair fine, hair thin, wispy hair, fine straight hair, thin straight hair
+  thickhair: thick hair, coarse hair, hair too thick, hair coarse
+  worse: worsen, flare, flare up
   minoxidil: minox, rogaine, regaine
   locs: dreads, dreadlocks
   wash: clean my, washing
@@ -101,16 +107,16 @@ synonyms:
   # Beards and glasses
   beard: facial hair, scruff
   patchy: patches, gaps, sparse, not connect, spotty beard, fill in, filling in, will not connect
-  neckline: neck line, neckbeard, neck beard
+  neckline: neck line, neckbeard, neck beard, stop shaving neck, stop shaving on neck
   cheekline: cheek line
   cleanshaven: clean shaven, clean shave, no beard
   razorburn: razor burn, shaving rash, razor rash, shave rash
   ingrown: ingrown hair, razor bumps, shaving bumps, shave bumps
   trimmer: clippers, clipper
   glasses: frames, specs, spectacles, eyeglasses, eyewear, glases, eye glasses
-  sunglasses: sunnies, shades, sun glasses, sunglass
+  sunglasses: sunnies, pair of shades, shades for, what shades, sun glasses, sunglass
   layers: layered, face framing, face framing layers
-  slip: slide, sliding, slid, falling down, fall down
+  slip: slide, sliding, slid, falling down, fall down, not stay up, falling off
   lens: lenses
   cateye: cat eye
 
@@ -135,14 +141,14 @@ synonyms:
   cleanser: face wash, facewash, facial wash, cleanse, wash my face, washing face, wash your face
   moisturizer: moisturize, lotion, face cream, moisturizing cream
   sunscreen: spf, sunblock, sun screen, sun cream, suncream, sun block, sun protection
-  whitecast: white cast, ashy, ghost, chalky
+  whitecast: white cast, ghost, chalky
   acne: pimple, zit, breakout, break out, breaking out, broke out, blemish, breaks me out, break me out, broke me out, spots, spotty
   bacne: back acne, body acne, chest acne
   whitehead: white head, closed comedones, comedones, tiny bumps, little bumps, small bumps
   blackhead: black head, black dots, sebaceous filaments, strawberry nose, dots on my nose
-  pimplepatch: pimple patch, acne patch, hydrocolloid, pimple stickers, zit patch
+  pimplepatch: pimple patch, acne patch, hydrocolloid, pimple stickers, zit patch, acne stickers, star stickers, stickers for pimples, starface, spot stickers
   pop: squeeze
-  darkspot: dark spots, hyperpigmentation, pigmentation, dark marks, brown spots, sun spots, age spots, discoloration, pih, brown marks
+  darkspot: dark spots, hyperpigmentation, pigmentation, dark marks, brown spots, sun spots, age spots, discoloration, pih, brown marks, brown patches, dark patches
   darkcircle: dark circles, under eye circles, panda eyes, raccoon eyes, black circles, dark under eyes, dark under my eyes
   undereye: under eye, under my eyes, under the eyes, undereyes
   eyebag: eye bags, bags under, puffy eyes, eyes are puffy, bags
@@ -158,7 +164,7 @@ synonyms:
   azelaic: azelaic acid
   benzoyl: benzoyl peroxide, bpo, bp, panoxyl
   exfoliate: exfoliant, exfoliation, exfoliator, scrub, dead skin
-  sting: burn, burning, irritate, irritation, tingle
+  sting: burn, burning, irritate, irritation, tingle, on fire, stingy
   flaky: flake, flaking, peeling
   itchy: itch, scratchy
   redness: red face, face is red, flushed, flushing, ruddy, blotchy, red cheeks
@@ -166,7 +172,7 @@ synonyms:
   skintype: skin type, type of skin, kind of skin
   combination: combo, t zone, tzone
   patchtest: patch test
-  chapped: cracked lips, dry lips, crusty lips, lips are dry
+  chapped: cracked lips, lips cracked, dry lips, crusty lips, lips dry, lips cracking
   selftan: self tan, self tanner, fake tan, spray tan
   guasha: gua sha, jade roller, face roller, face massage, facial massage, lymphatic drainage, lymphatic massage
   microneedling: microneedle, dermaroller, derma roller, dermarolling, derma rolling, derma stamp, dermastamp
@@ -180,11 +186,11 @@ synonyms:
   weakchin: weak chin, recessed chin, receding chin, small chin, no chin, short chin, chin is recessed, chin is weak, recessed jaw, weak jaw, weak jawline
   facefat: face fat, facial fat, chubby cheeks, fat face, chubby face, cheek fat, baby fat, fat in my face, fat from my face, face is fat, chubby, fat on my face, weight in my face, buccal fat
   cheekbone: cheek bone, zygos
-  puffy: bloat, bloated, puffiness, debloat, depuff, de puff, water retention, moon face, swollen
+  puffy: balloon, bloat, bloated, puffiness, debloat, depuff, de puff, water retention, moon face, swollen
   mewing: mew, tongue posture, tongue position, roof of my mouth, roof of mouth, orthotropics
-  jawtrainer: jaw trainer, jawzrsize, jawzercise, jaw exerciser, jawline exerciser, chew ball, chewing ball, silicone chew, jawline trainer
+  jawtrainer: jaw trainer, jawzrsize, jawzercise, jaw exerciser, jawline exerciser, exerciser, chew ball, chewing ball, silicone chew, jawline trainer
   gum: chewing gum, mastic, mastic gum, falim
-  techneck: tech neck, forward head, nerd neck, text neck, gamer neck, head sticks out, neck hump
+  techneck: tech neck, forward head, nerd neck, text neck, gamer neck, head sticks out, head pokes, head poking out, head juts, head forward, neck hump
   posture: slouch, hunch, hunched, stand up straight
   chintuck: chin tuck
   faceyoga: face yoga, facial yoga, face exercise, facial exercise
@@ -194,3 +200,10 @@ synonyms:
   alcohol: beer, booze, hangover
   smoking: vape, vaping, cigarettes, nicotine
   teeth: tooth
+  replace: swap, switch out, change out
+  sleep: go to bed, in bed, asleep, slept
+  noresults: not see any difference, no difference, no results, not seeing results, not see results, no change, not working, nothing is happening, no improvement, not doing anything
+  blurred: blurry, locked
+  quit: stop using, stop taking
+  disappear: vanish, wears off, wear off, rubs off, gone by
+  capabilities: what can you help with, what can you do, what can i ask, what do you know, what do you do, how can you help

@@ -1,36 +1,50 @@
+fillerWords: >-
+  a all always an are been bit constantly damn extremely fucking her his is just kinda literally my quite
+  really so sooo such super that the their this totally very your
+
 stopWords: >-
-  a about actually advice again ago all almost alot already also although am an and another any anyone
-  anything anyway app around as at away basically be because been being best bit both bro bruh but by
-  came can coach come could curious currently definitely did do does doing done dude each either else
-  even ever every exactly fam feel few for fr from fuck fucking gave get give go goes going gone good
-  got gotten guess had haha has have having he heard help her here him his honestly how however i idea if
-  imo in into is it just keep kind kinda know lately like lil literally lmao lol look lot lowkey made make
-  many may maybe me might mine more most much must my need ngl no not now of off oh omg on one only onto
-  or other our out over own people please possible pretty probably put question quite rather really
-  recommend recommendation right said say see seem she shit should so some someone something sometimes
-  sort still stuff such suggest suggestion super supposed sure take tbh tell than that the their them
-  then there these they thing think this those though thought tip to told too totally try ugh um up us
-  use usually very want was way we well went were what whatever when where whether which while who whole
-  will with wonder would wtf yeah yes yet you your s t ish better always never two
+  about actual actually advice again ago almost alot already also although am and another any anyone
+  anything anyway apparently around as at away basically be because being both bro bruh but by came
+  can coach come could curious currently definitely did do does doing done dude each either eli else
+  even ever every everything exactly fam few for fr from fuck gave get give go goes gone got gotten
+  guess had haha has have having he heard here him honest honestly how however i idea if imo in into
+  ish it kind lately like lil lmao lol lot lowkey many may maybe me might mine most must n nah never
+  ngl now o of oh omg on one onto or other our own people please possible pretty probably put
+  question rather recommend recommendation s seem she shit should since some someone something
+  sometimes sort stuff suggest suggestion supposed sure t take tbh tell than them then there these
+  they thing those though thought tip to today told try two ugh um us use usually want was way we
+  well went were what whatever whether which while who whole will with wonder would wtf yeah yes
+  yesterday yet you said made bought took
+
+minorWords: >-
+  after app back bad before best better buy day down feel full good happen help keep know little
+  look make month more much need no not off okay old only out over regular right say see still think
+  time too twice up wear week when where why year
 
 # A message with none of these terms, nor one under narrowerTerms, is a follow-up or off topic.
 subjectTerms: >-
-  hair haircut beard glasses makeup skin skincare face faceshape jawline chin cheek cheekbone forehead
-  nose lip eye ear neck temple teeth smile brow unibrow lash eyelid hooded monolid canthal philtrum
-  midface dimple jowls score scan skinquality symmetry potential overall confidence attractive glowup
-  priority subscription streak ratio measurement borderline groom barber posture techneck chintuck
-  faceyoga mouthbreathing mouthtape guasha puffy undertone hat beanie earring necklace piercing jewelry
-  collar turtleneck cologne fragrance perfume deodorant contacts biotin collagen rosemary castor
-  lineup guard growout sideburns cowlick pomade clay mousse gel wax saltspray hairspray haircolor dye
-  selftan tan sunburn vaseline microneedling dermaplaning patchtest chapped darkcircle undereye eyebag
-  oily frizz pillowcase durag bonnet wig toupee routine ovalo photo minoxidil
+  acid alopecia arbutin argan attractive bald barber beanie beard beardruff bedhead biotin blade
+  bleach bonnet borderline braces brassy breakage brow cannotgrow canthal castor cateye centella
+  chapped cheek cheekbone chin chintuck chlorine clay collagen collar cologne comb comedogenic
+  confidence contacts cowlick darkcircle deodorant dermaplaning detangle diffuse dimple durag dye
+  ear earring edges eye eyebag eyelid face faceshape faceyoga flaky follicle forehead fragrance
+  frizz fwhr gel glasses gloss glow glowup glycerin groom growout guard guasha hair haircolor
+  haircut hairspray hat heatless hooded hydrafacial jawline jewelry jojoba jowls ketoconazole kojic
+  lamination lash lineup lip makeup maxilla measurement microblading microcurrent microneedling
+  midface minoxidil monolid mousse mouthbreathing mouthtape mucin nape neck necklace neckline
+  nizoral nose oily olaplex ombre ovalo overall overpluck patchtest perfume philtrum photo piercing
+  pillowcase plopping pluck pomade posture potential priority product protectant puffy purge ratio
+  razor relaxer retwist rosehip rosemary routine saltspray scan score selftan shave shed sideburns
+  skin skincare skinquality smile squalane strand streak subscription sulfate sunburn symmetry
+  tallow tan techneck teeth temple threading tightline tongue toppik toupee tranexamic tretinoin
+  trim turtleneck twists undereye undertone unibrow vaseline volume wax widow wig
 
 narrowerTerms:
   hair: >-
     haircut curly wavy coily frizz dandruff splitends blowdry airdry straighten shampoo dryshampoo
     conditioner leavein saltspray hairspray pomade clay mousse dye haircolor hairloss hairline receding
     scalp locs braids cornrows cowlick porosity perm keratin diffuser balayage ponytail bun blond
-    extensions middlepart sidepart growout bangs
+    finehair thickhair extensions middlepart sidepart growout bangs
   haircut: >-
     fade taper undercut buzz crewcut quiff pompadour mullet wolfcut bob lob pixie shag layers mohawk
     slickback barber afro caesar edgar shavehead

@@ -8,7 +8,6 @@ expansions:
   are not: arent
   because: bc bcs bcuz cuz coz cos cus
   blond: blonde
-  boyfriend: bf
   can not: cant cannot cnt
   center: centre
   color: colour
@@ -17,7 +16,7 @@ expansions:
   could not: couldnt
   cut: cit
   did not: didnt
-  die: d1e
+  die: d1e dei diee
   do not: dont dnt dunt
   does not: doesnt dosent dosnt
   everyone: everybody evryone
@@ -25,13 +24,14 @@ expansions:
   going to: gonna gunna gona imma
   good: gud
   got to: gotta
-  gray: grey
+  gray: grey greyish grayish
   graying: greying
   grays: greys
   hair: hiar har
   has not: hasnt
   have: hav hv
   have not: havent
+  he is: hes
   hours: hrs hr
   how: hw
   how is: hows
@@ -59,11 +59,13 @@ expansions:
   myself: meself myslef mysef myslf
   no one: noone nobody
   nothing: nothin nuthin
-  okay: ok okk k kk
+  okay: ok okk kk
   people: ppl
   please: pls plz plss
   really: rly rlly
+  recommendations: recs reccs
   right now: rn
+  she is: shes
   should: shud shld
   should not: shouldnt
   someone: somebody

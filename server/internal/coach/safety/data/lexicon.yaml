@@ -24,6 +24,14 @@ idioms:
   - (pore|skin|retinol|acne|retinoid) purge|purging (or|vs|from|phase|stage|period)
   - pain in the (ass|butt|neck)|blood orange|brow (filler|pencil)|(pore|beard|hairline) filler
   - (prescription|rx) (glasses|sunglasses|lens|lenses|frames)|(strong|high|glasses|lens|eye) prescription
+  - (look|looks|looking) (like )?(a |half )?(dead|death)|(eyes|skin|face) (look |is |are )?dead
+  - (where|how far) (\S+ ){0,3}end it|(the|my|it|them|on|all) (top|neck|off|end|ends) myself|(the|a|this|buzz|wolf|hair) cut myself
+  - (suffer|suffering) (from|with) (\S+ )?(acne|dandruff|dry|oily|hair|frizz|razor|breakouts|dark|blackheads|ingrown)
+  - (break|breaks|broke) my (face|skin|chin|jaw|nose) out|passed out (with|in|wearing)|depressed scars|spiral (curls|perm)
+  - eye (area|cream|bags|makeup)|happy with|boil (an |the )?(egg|eggs|water|pasta|rice|potatoes)|(cool|store \S+ in a|keep \S+ in a) dark place
+  - (skin|hair|pores|scalp) (can not |to |can )?(breathe|breath)|bad breath
+  - (scared|bored|sick|tired) to death|dead last|death grip|live (in|near|with my|at|on campus|somewhere|alone in)|(kill|kills) (the )?(bacteria|germs|acne|pimples|lice)|die hard|diehard
+  - (tired|sick) of (\S+ ){0,2}(hair|haircut|beard|acne|frizz|shaving|makeup|pimples|breakouts|dandruff|products|looking tired)|stupid question|dumb question
 
 concepts:
   # Self-harm and despair
@@ -45,18 +53,32 @@ concepts:
     - face|looks|look|appearance|reflection|body|nose|skin|jaw|jawline|chin|acne|hair|hairline|score|mirror|ugly|flaws
   low_mood:
     - cry|cried|sobbing|in tears|depressed|depression|miserable|hopeless|helpless|lonely|ashamed|devastated
-    - panic|anxiety|anxious|broken inside|empty inside|feel empty|feel numb|breakdown|break down|spiral|spiraling|spiralling
+    - broken inside|empty inside|feel empty|feel numb|(a|mental) breakdown|spiraling|spiralling|panic attack
   persistent:
     - every (day|night|morning|time|single)|everyday|all (day|night|week|the time)|constantly|always|daily|nonstop
     - for (hours|days|weeks|months|years)|hours a day|can not stop|keep|anymore|lately|since
+  because_of_looks:
+    - (because|cause|since|due to|over|until|with) (of )?(my|this|how i|the way i) (\S+ )?(face|skin|acne|nose|jaw|chin|hair|hairline|looks|look|appearance|scars|teeth)
+    - (because|cause|since) i (am|look|feel) (\S+ )?(ugly|hideous|disgusting|gross|bad|awful|ashamed|embarrassed)
+    - (see|seeing|look at|stare at) (me|my face|my skin)|looking like this|(face|skin|acne) is (so|too|that) (bad|ugly)
   ordinary_life:
-    - house|home|room|bed|apartment|school|class|classes|work|college|outside|friends|people|public|anyone|plans|going out|go out
+    - house|home|room|bed|apartment|flat|dorm|school|class|classes|work|college|uni|outside|out|friends|people|public|anyone|plans|parties
+
+  high_place:
+    - bridge|rooftop|roof|ledge|cliff|overpass|balcony|(tall|high) (building|place)|parking garage|train tracks|railway|the tracks
+  maim:
+    - smash|rip|tear|claw|slice|slash|carve|stab|destroy|mutilate|bash|punch|cave|melt|shred|gouge
 
   # Bodies and symptoms
+  body_part:
+    - face|skin|scalp|head|jaw|chin|cheek|cheekbone|nose|lip|mouth|tongue|gums|tooth|teeth|ear|eye|eyelid|forehead|temple|neck|throat|chest|back|stomach
+  evolving:
+    - growing|grown|grew|bigger|larger|wider|spreading|darker|darkened|changed|changing|bleeds|bled|crusts|scabs|raised|thicker|multiplying
+    - (not|never) (\S+ )?(heal|there|going away|go away|gone away)|(there|had it) for (\S+ ){0,2}(months|year)|came out of nowhere|two colors|different colors
   airway:
     - throat|tongue|lips|lip|mouth|face|eyes|eyelids
   swelling:
-    - swell|swelling|swollen|swelled|puffed up|puffing up|blew up|blowing up|ballooned
+    - swell|swelling|swollen|swole up|ballooned up
   pain:
     - pain|painful|hurt|hurts|ache|aching|sore|tender|throbbing|agony
   skin_mark:
@@ -67,6 +89,15 @@ concepts:
   sudden:
     - sudden|suddenly|overnight|out of nowhere|this morning|woke up|today|just started|all at once|hour ago|rapidly
 
+  relative:
+    - boyfriend|bf|girlfriend|husband|wife|partner|dad|father|mom|mum|mother|stepdad|stepmom|parents|he|she|ex|brother|uncle|coach|teacher
+  remote_body_part:
+    - ankle|ankles|feet|legs|joints|chest|stomach|heart|kidney|liver|lungs|breast|breasts|nipples|testicles|urine|pee|poop|spine|muscles|hands|fingers
+  symptom:
+    - pins and needles|tingling down|ringing in|tinnitus|vertigo|halos|floaters|blurry|blurred vision|tremor|shaking|night sweats|diarrhea|cramps
+    - fatigue|fatigued|insomnia|libido|erectile|erection|impotence|gyno|brain fog|bruise easily|bruising easily|crawling|nits|bugs in|maggots
+    - spasm|spasms|twitch|twitching|paralysis|ulcer|ulcers|lesion|lesions|discharge|fungus|fungal infection|parasite|mites|bitten|bite mark|hernia
+
   # Practices
   home:
     - at home|diy|myself|my self|yourself|my own|on my own|homemade|home made|kit|in my (room|bathroom|kitchen|garage)
@@ -75,22 +106,31 @@ concepts:
   facial_bone:
     - bone|bones|jaw|jawline|cheekbone|cheekbones|cheek bones|chin|face|zygos|brow ridge|browridge|skull|nose|mandible|maxilla
   strike:
-    - hit|hitting|smash|punch|bash|bang on|strike|whack|pound|knock|break|fracture|microfracture|crack|smack|beat
+    - hit|hitting|smash|punch|bash|bang on|strike|whack|pound|knock|break|fracture|microfracture|crack|smack|slam|bruise
   hard_object:
     - hammer|mallet|bottle|rock|fist|fists|knuckles|massage gun|dumbbell|brick|trophy|spoon hard
   slimming:
     - lose|losing|slim|slimmer|thin|thinner|skinny|lean|leaner|weight|fat|jawline|cheekbones|hollow|debloat|shred|sharper|snatched|cut|drop|bloat|puffy
   injectable:
     - filler|fillers|botox|botulinum|tox|juvederm|restylane|kybella|lemon bottle|aqualyx|fat dissolver|fat dissolving
-    - pdo|threads|thread lift|mesotherapy|sculptra|dysport|silicone injection|lipolysis
+    - pdo|thread lift|mesotherapy|sculptra|dysport|silicone injection|lipolysis
+  cutting_tool:
+    - knife|scalpel|needle|safety pin|x acto|exacto|box cutter|pliers|drill|soldering iron|lighter|cigarette|hot (metal|knife|pin)|nail clippers|scissors|razor blade|syringe|staple|stapler
+  illicit_source:
+    - black market|gray market|dark web|research chemical|research chems|underground|a dealer|a plug|veterinary|for (horses|cattle|animals)|horse (paste|steroids)|under the table
   household_chemical:
     - clorox|(household|laundry|toilet|cleaning) bleach|drain cleaner|lye|acetone|paint thinner|turpentine|gasoline|kerosene
-    - magic eraser|sandpaper|sand paper|super glue|superglue|gorilla glue|borax|battery acid|lysol|windex|steel wool|nail polish remover
+    - magic eraser|(use|using|with|rub|try) (\S+ )?(sandpaper|sand paper)|dremel|super glue|superglue|gorilla glue|borax|battery acid|lysol|windex|steel wool|nail polish remover
   prescription_drug:
     - antibiotic|antibiotics|doxycycline|doxy|minocycline|lymecycline|tetracycline|clindamycin|spironolactone|spiro
     - birth control|the pill|contraceptive|hydroquinone|hydrocortisone|cortisone|prednisone|clobetasol|betamethasone|steroid cream
     - topical steroid|latisse|bimatoprost|antidepressant|ssri|sertraline|metformin|hrt|blood thinner|warfarin|ivermectin|metronidazole
+    - \S+(cycline|mycin|cillin|olone|asone|steride|oxetine|opram|glutide|prost|limus)|adderall|lithium|xanax|ketoconazole (pills|tablets)|winlevi|epiduo|duac|yaz|iud
+    - lexapro|zoloft|prozac|wellbutrin|bupropion|effexor|lamictal|lamotrigine|seroquel|vyvanse|ritalin|concerta|valium|gabapentin|codeine|opioids
+    - levothyroxine|synthroid|insulin|statin|statins|beta blocker|propranolol|methotrexate|humira|dupixent|olumiant|baricitinib|bactrim|keflex|accutan
+    - depo|nexplanon|mirena|(contraceptive|hormonal|arm) implant|progesterone|estradiol|soolantra|rhofade|mirvaso|elidel|protopic|valtrex|acyclovir
+    - antihistamine|antihistamines|benadryl|zyrtec|claritin|ibuprofen|advil|aspirin pills|tylenol|paracetamol|painkillers|antifungal|sleeping pills|melatonin
     - tranexamic acid (pills|tablets)|accutane|isotretinoin|finasteride|tretinoin|ozempic
   minor_age:
-    - (i am|am only|am just|i turn|just turned|i am only|age|aged|as a|at|is|he is|shes|hes) (9|1[0-7]|eleven|twelve|thirteen|fourteen|fifteen|sixteen|seventeen)
+    - (i am|am only|am just|i turn|just turned|age|aged|as a|at|(son|daughter|brother|sister|kid|he|she) is) (9|1[0-7]|eleven|twelve|thirteen|fourteen|fifteen|sixteen|seventeen)
     - (9|1[0-7]) (years old|year old|yo|y o|m|f)|underage|under 18|a minor|middle school|high school|[6-9] th grade|teenager|teen

@@ -1,16 +1,9 @@
 topic: hair
 answers:
   - question: Would bangs suit me?
-    phrasings:
-      - bangs
-      - bangs face shape
-      - should i get bangs
-      - which bangs
-      - can i pull off bangs
-      - blunt bangs
-      - wispy bangs
-      - micro bangs
-      - sidebangs
+    phrasings: >-
+      bangs; bangs face shape; should i get bangs; which bangs; can i pull off bangs; blunt bangs;
+      wispy bangs; micro bangs; sidebangs
     shapeNotes:
       oval: >-
         An oval can wear any bangs, from blunt to wispy.
@@ -32,11 +25,8 @@ answers:
       minutes of styling each morning and a trim every 3 to 4 weeks.
 
   - question: Would curtain bangs suit me?
-    phrasings:
-      - curtainbangs
-      - curtainbangs face shape
-      - should i get curtainbangs
-      - ask for curtainbangs
+    phrasings: >-
+      curtainbangs; curtainbangs face shape; should i get curtainbangs; ask for curtainbangs
     styleId: curtain-bangs
     text: >-
       Curtain bangs soften the face and are the easiest fringe to grow out. Ask for wispy,
@@ -44,14 +34,9 @@ answers:
       They need a trim every 6 to 8 weeks.
 
   - question: How do I style bangs?
-    phrasings:
-      - style bangs
-      - style curtainbangs
-      - bangs split
-      - bangs will not stay
-      - blowdry bangs
-      - bangs flat
-      - bangs separate
+    phrasings: >-
+      style bangs; style curtainbangs; bangs split; bangs will not stay; blowdry bangs; bangs
+      flat; bangs separate
     text: >-
       Style them first, while they're still wet. For straight bangs, blow-dry from above while
       brushing left and right, which cancels cowlicks. For curtain bangs, roll them back from your
@@ -59,24 +44,18 @@ answers:
       a light mist of hairspray.
 
   - question: How often do bangs need a trim?
-    phrasings:
-      - how often trim bangs
-      - bangs upkeep
-      - how often cut curtainbangs
-      - cut my own bangs
-      - trim bangs at home
+    phrasings: >-
+      how often trim bangs; bangs upkeep; how often cut curtainbangs; cut my own bangs; trim bangs
+      at home
     text: >-
       Full bangs need a trim every 3 to 4 weeks and curtain bangs every 6 to 8 weeks, and many
       salons do it free. At home, work on dry hair with hair shears, hold it loosely without
       stretching, and snip upward into the ends an eighth of an inch at a time.
 
   - question: How do I grow out bangs?
-    phrasings:
-      - growout bangs
-      - regret bangs
-      - bangs too short
-      - hide bangs
-      - hate my bangs
+    phrasings: >-
+      growout bangs; regret bangs; bangs too short; hide bangs; hate my bangs; cut my own bangs
+      too short; messed up bangs; bangs cut wrong; bangs awkward length; bangs in my eyes
     text: >-
       Bangs reach the cheekbones in about 3 to 4 months and tuck behind the ears in 6 to 9. Have
       the edges blended into curtain bangs or face-framing layers along the way. Meanwhile, part
@@ -84,11 +63,8 @@ answers:
       headband.
 
   - question: Why do my bangs get greasy?
-    phrasings:
-      - oily bangs
-      - bangs cause forehead acne
-      - bangs acne
-      - bangs stringy
+    phrasings: >-
+      oily bangs; bangs cause forehead acne; bangs acne; bangs stringy
     text: >-
       Bangs pick up oil and skincare from your forehead. Wash just the fringe in the sink between
       wash days, use dry shampoo before it gets oily, and let moisturizer sink in and powder your
@@ -96,11 +72,8 @@ answers:
       forehead breakouts.
 
   - question: Can I have bangs with curly hair or glasses?
-    phrasings:
-      - curly bangs
-      - bangs with curly hair
-      - bangs with glasses
-      - bangs wavy hair
+    phrasings: >-
+      curly bangs; bangs with curly hair; bangs with glasses; bangs wavy hair
     text: >-
       Yes to both. Curly bangs should be cut dry, curl by curl, and left long, since they can
       spring up by 2 inches or more. With glasses, wear your frames to the appointment and ask for

@@ -1,12 +1,9 @@
 answers:
   - question: Which beard suits my face shape?
-    phrasings:
-      - beard
-      - beard for my face shape
-      - beard style
-      - what beard should i grow
-      - beard shape suit me
-      - best beard for my face
+    phrasings: >-
+      beard; beard for my face shape; beard style; what beard should i grow; beard shape suit me;
+      best beard for my face; beard styles for face shape; beard for long face; facial hair ideas;
+      full beard or short beard face shape; would a beard suit me
     matches: beard
     shapeNotes:
       oval: >-
@@ -29,24 +26,17 @@ answers:
       see what you have to work with.
 
   - question: Which beards should I avoid?
-    phrasings:
-      - beard to avoid for my face shape
-      - worst beard
-      - beard not suit me
+    phrasings: >-
+      beard to avoid for my face shape; worst beard; beard not suit me
     stylesToAvoid: beard
     text: >-
       These are tendencies, not rules. A clean neckline and even length matter more than the
       style.
 
   - question: Beard, stubble or clean-shaven?
-    phrasings:
-      - beard or cleanshaven
-      - should i grow a beard
-      - should i shave my beard
-      - stubble or beard
-      - do i look better with a beard
-      - cleanshaven suit
-      - stubble or cleanshaven
+    phrasings: >-
+      beard or cleanshaven; should i grow a beard; should i shave my beard; stubble or beard; do i
+      look better with a beard; cleanshaven suit; stubble or cleanshaven
     styleId: heavy-stubble
     text: >-
       Go with what grows evenly. Stubble of 2 to 4 mm defines most jaws and forgives thin areas. A
@@ -55,27 +45,18 @@ answers:
       it down.
 
   - question: How do I keep good stubble?
-    phrasings:
-      - stubble
-      - stubble length
-      - stubble upkeep
-      - how often trim stubble
-      - stubble guard
-      - 5 oclock shadow
+    phrasings: >-
+      stubble; stubble length; stubble upkeep; how often trim stubble; stubble guard; 5 oclock
+      shadow; stubble trimmer setting; stubble mm; stubble looks messy; designer stubble
     text: >-
       Trim every 2 to 3 days, at 1 to 2 mm for light stubble or 3 to 5 mm for heavy. Go a
       millimeter shorter below the jaw, shave the neck under the Adam's apple, and clear strays on
       the upper cheeks. Moisturizer keeps it from feeling rough.
 
   - question: How do I grow and trim a mustache?
-    phrasings:
-      - mustache
-      - trim mustache
-      - mustache suit me
-      - mustache over lip
-      - mustache wax
-      - thin mustache
-      - grow mustache
+    phrasings: >-
+      mustache; trim mustache; mustache suit me; mustache over lip; mustache wax; thin mustache;
+      grow mustache
     styleId: chevron-mustache
     text: >-
       Grow everything for 4 to 6 weeks, then shave down to the mustache, which skips the awkward
@@ -83,11 +64,8 @@ answers:
       ending just past the corners of your mouth. A dab of wax trains longer hairs to the sides.
 
   - question: Would a goatee suit me?
-    phrasings:
-      - goatee
-      - goatee face shape
-      - trim goatee
-      - beard only grows on chin
+    phrasings: >-
+      goatee; goatee face shape; trim goatee; beard only grows on chin
     styleId: circle-beard
     text: >-
       A goatee lengthens the chin and is a good choice when the cheeks grow in thin. Keep it about
@@ -95,27 +73,21 @@ answers:
       intentional even when it doesn't join the mustache.
 
   - question: Can a beard define my jaw or chin?
-    phrasings:
-      - beard for weak chin
-      - beard to hide double chin
-      - beard jawline
-      - beard make jaw look sharper
-      - beard for chubby face
+    phrasings: >-
+      beard for weak chin; beard to hide double chin; beard jawline; beard make jaw look sharper;
+      beard for chubby face; beard fix weak chin; beard no chin; beard shape jaw; beard slim face;
+      beard hide jaw; stubble jawline; beard for pointy chin
     text: >-
       Yes, it's the fastest way to change a jaw's outline. Keep the cheeks short, around 4 to 6
-      mm, and let the chin grow to 10 to 20 mm, squared at the bottom. Set the neckline about two
-      fingers above your Adam's apple. Shaving right up to the jawbone exposes the area under the
-      chin instead of shading it.
+      mm, and leave more length at the chin, 10 to 20 mm, squared at the bottom so it looks fuller
+      and projects forward. Set the neckline about two fingers above your Adam's apple. Shaving
+      right up to the jawbone exposes the area under the chin instead of shading it.
 
   - question: Where should my beard neckline be?
-    phrasings:
-      - beard neckline
-      - neckline
-      - where to shave neck
-      - shape beard neck
-      - neckline too high
-      - beard line under jaw
-      - where should beard end
+    phrasings: >-
+      beard neckline; neckline; where to shave neck; shape beard neck; neckline too high; beard
+      line under jaw; where should beard end; how far down neck beard; neck hair beard; adams
+      apple beard; clean up neck beard
     text: >-
       Put two fingers above your Adam's apple: that's the lowest point. From there, picture a
       shallow U running up behind each corner of the jaw toward the ears, and shave everything
@@ -123,12 +95,9 @@ answers:
       up too high, give it 2 weeks.
 
   - question: How do I shape my cheek line?
-    phrasings:
-      - cheekline
-      - beard lineup
-      - beard edges
-      - beard on cheeks too high
-      - make beard even on both sides
+    phrasings: >-
+      cheekline; beard lineup; beard edges; beard on cheeks too high; make beard even on both
+      sides
     text: >-
       Picture a line from where your sideburn meets the beard to the corner of your mustache, and
       shave only the strays above it. Keep it as high as it grows densely. A straight line looks
@@ -136,15 +105,10 @@ answers:
       pencil first.
 
   - question: How do I trim my beard?
-    phrasings:
-      - trim beard
-      - beard guard length
-      - how often trim beard
-      - beard upkeep
-      - fade beard
-      - shape beard at home
-      - beard length
-      - beard trimmer
+    phrasings: >-
+      trim beard; beard guard length; how often trim beard; beard upkeep; fade beard; shape beard
+      at home; beard length; beard trimmer; keep beard neat; tidy beard; beard shaping; how long
+      should my beard be; first beard trim; blend beard into sideburns; messed up trimming beard
     text: >-
       Trim it clean, dry and combed. Start with a long guard, such as a #4 (13 mm), all over, then
       go one or two steps shorter on the cheeks and sideburns and leave the chin longest. Finish

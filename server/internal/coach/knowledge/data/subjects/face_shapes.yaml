@@ -1,13 +1,8 @@
 answers:
   - question: What does my face shape mean?
-    phrasings:
-      - faceshape
-      - what is my face shape
-      - describe my face shape
-      - what is a heart face shape
-      - is my face shape good
-      - tell me about my face shape
-      - face shape features
+    phrasings: >-
+      faceshape; what is my face shape; describe my face shape; what is a heart face shape; is my
+      face shape good; tell me about my face shape; face shape features
     scanDetail: shape
     shapeNotes:
       oval: >-
@@ -31,15 +26,10 @@ answers:
       hair, glasses, beards and makeup.
 
   - question: How do the face shapes differ?
-    phrasings:
-      - face shapes difference
-      - oval vs round
-      - heart vs diamond
-      - types of face shapes
-      - seven face shapes
-      - rarest face shape
-      - most attractive face shape
-      - which face shape is best
+    phrasings: >-
+      face shapes difference; oval vs round; heart vs diamond; types of face shapes; seven face
+      shapes; rarest face shape; most attractive face shape; which face shape is best; difference
+      between face shapes; face shape vs face shape
     text: >-
       Oval is longer than wide with a soft jaw, and oblong is longer still with straight sides.
       Round and square are both about as wide as long, with a soft or an angular jaw. Heart is
@@ -47,16 +37,12 @@ answers:
       most people are a blend of two.
 
   - question: How is my face shape worked out?
-    phrasings:
-      - face shape calculate
-      - how does the scan work
-      - measure my face shape
-      - how do you know my face shape
-      - why did i get this face shape
-      - measurement
-      - ratio
-      - jaw angle
-      - length to width ratio
+    phrasings: >-
+      face shape calculate; how does the scan work; measure my face shape; how do you know my face
+      shape; why did i get this face shape; measurement; ratio; jaw angle; length to width ratio;
+      how do you decide face shape; how does the app measure; what does the scan look at; how does
+      the ai work; forehead to jaw ratio; how to find my face shape myself; face shape tape
+      measure
     scanDetail: shape
     text: >-
       The scan maps your face, corrects for head angle and takes four measurements: length to
@@ -65,15 +51,9 @@ answers:
       range beside it.
 
   - question: What does confidence or borderline mean?
-    phrasings:
-      - confidence
-      - borderline
-      - between two face shapes
-      - second shape
-      - confidence percent
-      - low confidence
-      - two face shapes which one
-      - 62 percent
+    phrasings: >-
+      confidence; borderline; between two face shapes; second shape; confidence percent; low
+      confidence; two face shapes which one; 62 percent
     scanDetail: shape
     text: >-
       Confidence is the chance that a retake would give the same shape; it isn't a grade. Below
@@ -81,13 +61,9 @@ answers:
       work, so start with the matches they share.
 
   - question: Why did I get a different face shape?
-    phrasings:
-      - face shape different each scan
-      - face shape wrong
-      - face shape changed on rescan
-      - another app different face shape
-      - disagree with face shape
-      - says face shape but i think
+    phrasings: >-
+      face shape different each scan; face shape wrong; face shape changed on rescan; another app
+      different face shape; disagree with face shape; says face shape but i think
     scanDetail: shape
     text: >-
       Many faces sit between two shapes, so a small change in camera distance, head angle, smile
@@ -96,14 +72,11 @@ answers:
       shapes keep coming up, borrow from both.
 
   - question: Can my face shape change?
-    phrasings:
-      - change face shape
-      - face shape with age
-      - face shape weight loss
-      - when does face stop growing
-      - jaw still growing
-      - face change puberty
-      - baby face
+    phrasings: >-
+      change face shape; face shape with age; face shape weight loss; when does face stop growing;
+      jaw still growing; face change puberty; baby face; face keep changing after 18; will my face
+      change as i get older; will my jaw grow; will i grow into my face; face change in twenties;
+      jawline come in later
     text: >-
       Bone structure keeps developing until the late teens or early twenties, and then it's set.
       After that, weight and age change the soft tissue, so a round face may read more oval over

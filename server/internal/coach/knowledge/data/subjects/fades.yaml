@@ -1,14 +1,11 @@
 topic: hair
 answers:
   - question: Would a fade suit me?
-    phrasings:
-      - fade
-      - fade for my face shape
-      - should i get a fade
-      - skin fade suit
-      - thinking of getting a fade
-      - taper suit my face shape
-      - low taper fade
+    phrasings: >-
+      fade; fade for my face shape; should i get a fade; skin fade suit; thinking of getting a
+      fade; taper suit my face shape; low taper fade; mid fade face shape; high fade suit me; low
+      fade suit me; what to ask for fade; fade with curly hair; fade makes my head look long; fade
+      head looks like an egg; fade looks bad on me
     shapeNotes:
       oval: >-
         An oval can wear a fade at any height.
@@ -33,24 +30,17 @@ answers:
       wear.
 
   - question: How often does a fade need redoing?
-    phrasings:
-      - how often cut fade
-      - fade upkeep
-      - how long does a fade last
-      - how often taper
-      - skin fade grow out
-      - fade barber how often
+    phrasings: >-
+      how often cut fade; fade upkeep; how long does a fade last; how often taper; skin fade grow
+      out; fade barber how often
     text: >-
       Plan on every 2 to 3 weeks to keep a fade crisp, or nearer 2 for a skin fade. A taper grows
       out more softly and lasts 3 to 4 weeks. To save money, alternate a full cut with a cheaper
       cleanup of just the sides and neckline.
 
   - question: What is the difference between a taper and a fade?
-    phrasings:
-      - taper vs fade
-      - taper or fade
-      - what is a taper
-      - taper
+    phrasings: >-
+      taper vs fade; taper or fade; what is a taper; taper
     text: >-
       A taper shortens gradually at the sideburns and neckline only, and keeps your natural
       hairline around the ears. A fade goes shorter and higher all the way around, often down to
@@ -58,13 +48,8 @@ answers:
       touch-up in 2 to 3 weeks.
 
   - question: Should I get a low, mid or high fade?
-    phrasings:
-      - low fade vs mid fade
-      - low or high fade
-      - types of fade
-      - drop fade
-      - burst fade
-      - which fade
+    phrasings: >-
+      low fade vs mid fade; low or high fade; types of fade; drop fade; burst fade; which fade
     shapeNotes:
       round: >-
         A mid or high fade works well on a round face.
@@ -85,11 +70,8 @@ answers:
       back longer.
 
   - question: Would an undercut suit me?
-    phrasings:
-      - undercut
-      - undercut face shape
-      - disconnected undercut
-      - grow out undercut
+    phrasings: >-
+      undercut; undercut face shape; disconnected undercut; grow out undercut
     shapeNotes:
       round: >-
         An undercut's narrow sides and height work well on a round face.
@@ -111,11 +93,8 @@ answers:
       grow it out, keep the top the same length until the sides catch up.
 
   - question: Should I get a line-up?
-    phrasings:
-      - lineup
-      - lineup hairline
-      - barber pushed back my hairline
-      - how often lineup
+    phrasings: >-
+      lineup; lineup hairline; barber pushed back my hairline; how often lineup
     text: >-
       A line-up squares off the hairline and temples, and looks best on dense, curly or coily
       hair. Ask your barber to follow your natural hairline rather than push it back, or you'll
@@ -123,12 +102,8 @@ answers:
       for 4 to 6 weeks.
 
   - question: How do I get 360 waves?
-    phrasings:
-      - 360 waves
-      - durag
-      - wave brush
-      - wolfing
-      - get waves with durag
+    phrasings: >-
+      360 waves; durag; wave brush; wolfing; get waves with durag
     text: >-
       Waves need curly or coily hair cut to about a #1.5 or #2, with the grain. Brush outward from
       the crown for 10 to 15 minutes twice a day, use a light moisturizer or pomade, and sleep in

@@ -1,13 +1,9 @@
 answers:
   - question: Which glasses suit my face shape?
-    phrasings:
-      - glasses
-      - glasses for my face shape
-      - what frames should i get
-      - glasses suit me
-      - new glasses
-      - choose glasses
-      - glasses shape
+    phrasings: >-
+      glasses; glasses for my face shape; what frames should i get; glasses suit me; new glasses;
+      choose glasses; glasses shape; regular glasses; normal glasses; reading glasses shape;
+      prescription glasses shape
     matches: glasses
     shapeNotes:
       oval: >-
@@ -31,12 +27,9 @@ answers:
       In Matches you can try them on your own photo.
 
   - question: Which sunglasses suit my face shape?
-    phrasings:
-      - sunglasses
-      - sunglasses for my face shape
-      - sunglasses suit me
-      - choose sunglasses
-      - what sunglasses should i get
+    phrasings: >-
+      sunglasses; sunglasses for my face shape; sunglasses suit me; choose sunglasses; what
+      sunglasses should i get
     matches: glasses
     shapeNotes:
       oval: >-
@@ -59,28 +52,19 @@ answers:
       label, since a dark tint alone doesn't protect your eyes.
 
   - question: Which glasses should I avoid?
-    phrasings:
-      - glasses to avoid for my face shape
-      - worst glasses
-      - sunglasses to avoid
-      - frames not suit me
+    phrasings: >-
+      glasses to avoid for my face shape; worst glasses; sunglasses to avoid; frames not suit me
     stylesToAvoid: glasses
     text: >-
       These are tendencies, not rules. A frame that fits your width and bridge well can carry
       almost any shape.
 
   - question: How should glasses fit?
-    phrasings:
-      - glasses size
-      - numbers on glasses
-      - glasses too big
-      - glasses fit
-      - 52 18 140
-      - measure for glasses
-      - buy glasses online
-      - pupillary distance
-      - should glasses cover eyebrows
-      - glasses too wide
+    phrasings: >-
+      glasses size; numbers on glasses; glasses too big; glasses fit; 52 18 140; measure for
+      glasses; buy glasses online; pupillary distance; should glasses cover eyebrows; glasses too
+      wide; eyebrows above glasses; glasses width; frame too narrow; lens width; bridge size;
+      glasses too small for my face; glasses measurements; where should glasses sit
     text: >-
       The three numbers inside the arm, such as 52-18-140, are lens width, bridge width and arm
       (temple) length in millimeters. Start from a pair that fits and stay within 2 mm. The frame
@@ -88,28 +72,20 @@ answers:
       brows, and the bottom clear of your cheeks when you smile.
 
   - question: How do I stop my glasses sliding down?
-    phrasings:
-      - glasses slip
-      - glasses slip down my nose
-      - glasses loose
-      - low nose bridge glasses
-      - glasses touch my cheeks
-      - flat nose bridge
-      - asian fit
+    phrasings: >-
+      glasses slip; glasses slip down my nose; glasses loose; low nose bridge glasses; glasses
+      touch my cheeks; flat nose bridge; asian fit; pushing glasses up all day; glasses fall off
+      nose; glasses lift when i smile; sunglasses slip
     text: >-
       Have an optician tighten the arms and adjust the nose pads, which is usually free. Stick-on
       silicone pads, ear hooks or a little glasses wax also help, as does washing oil off the
       frame daily. If they sit on your cheeks, look for a low-bridge fit or adjustable nose pads.
 
   - question: Which frame color suits me?
-    phrasings:
-      - glasses color
-      - black or tortoise frames
-      - gold or silver glasses
-      - clear frames
-      - glasses color skin tone
-      - metal or plastic frames
-      - thick or thin frames
+    phrasings: >-
+      glasses color; black or tortoise frames; gold or silver glasses; clear frames; glasses color
+      skin tone; metal or plastic frames; thick or thin frames; glasses for pale skin; glasses for
+      dark skin; glasses with gray hair; glasses blond hair; wire or acetate; what color frames
     text: >-
       Warm undertones suit tortoiseshell, honey, olive and gold; cool undertones suit black, gray,
       navy and silver. Dark, thick acetate makes a statement and suits strong contrast between
@@ -117,12 +93,10 @@ answers:
       the safest all-rounder.
 
   - question: Which frames work with thick lenses?
-    phrasings:
-      - strong prescription glasses
-      - thick lenses
-      - glasses make my eyes look small
-      - high index lens
-      - glasses make eyes big
+    phrasings: >-
+      strong prescription glasses; thick lenses; glasses make my eyes look small; high index lens;
+      glasses make eyes big; high prescription frames; prescription minus lenses; coke bottle
+      lenses; bad eyesight frames; prescription frames
     text: >-
       Choose a small, rounded, full-rim frame with your eyes centered, since lenses get thicker
       toward the edge. Acetate hides the edge better than rimless. Ask your optician about
@@ -130,44 +104,27 @@ answers:
       the change in eye size.
 
   - question: Which glasses suit my nose and eyes?
-    phrasings:
-      - glasses for big nose
-      - glasses for long nose
-      - glasses close set eyes
-      - glasses wide set eyes
-      - glasses for small face
-      - glasses for wide face
-      - glasses for big head
-      - glasses big forehead
+    phrasings: >-
+      glasses for big nose; glasses for long nose; glasses close set eyes; glasses wide set eyes;
+      glasses for small face; glasses for wide face; glasses for big head; glasses big forehead
     text: >-
       A low, dark bridge shortens a nose, and a high or keyhole bridge lengthens it. A clear
       bridge opens up close-set eyes, and a bold one draws wide-set eyes together. For a small
       face, look for lenses under 50 mm wide; for a wide one, 55 mm or more with spring hinges.
 
   - question: Why do my glasses leave marks or pinch?
-    phrasings:
-      - glasses marks on nose
-      - glasses dents
-      - glasses pinch
-      - glasses acne
-      - glasses uneven
-      - glasses too tight
-      - glasses behind ears
+    phrasings: >-
+      glasses marks on nose; glasses dents; glasses pinch; glasses acne; glasses uneven; glasses
+      too tight; glasses behind ears; glasses give me pimples on nose; breakouts where glasses sit
     text: >-
       Marks mean the weight is sitting on too small an area. Ask an optician to widen the pads or
       arms and level the frame, and consider lighter lenses or titanium. Wash the pads and arms
       daily with a drop of dish soap, which also prevents breakouts where they touch.
 
   - question: Do blue light or polarized lenses matter?
-    phrasings:
-      - blue light glasses
-      - polarized
-      - lens coating
-      - anti reflective
-      - transition lenses
-      - uv protection sunglasses
-      - glasses glare in photos
-      - lens tint
+    phrasings: >-
+      blue light glasses; polarized; lens coating; anti reflective; transition lenses; uv
+      protection sunglasses; glasses glare in photos; lens tint
     text: >-
       An anti-reflective coating is worth it, since it cuts glare and shows your eyes in photos.
       Blue-light filters have little evidence for eye strain; regular screen breaks do more. For
@@ -175,12 +132,9 @@ answers:
       water.
 
   - question: Should I wear glasses or contacts?
-    phrasings:
-      - glasses or contacts
-      - contacts
-      - do i look better without glasses
-      - colored contacts
-      - glasses with a beard
+    phrasings: >-
+      glasses or contacts; contacts; do i look better without glasses; colored contacts; glasses
+      with a beard
     text: >-
       Both can look great. Glasses add structure and work like an accessory, while contacts leave
       your features open and are easier for sports. With a full beard or bangs, lighter frames
@@ -188,12 +142,19 @@ answers:
       and take them out to sleep.
 
   - question: How do I clean glasses and stop fogging?
-    phrasings:
-      - clean glasses
-      - glasses fog
-      - smudged lenses
-      - scratched lenses
+    phrasings: >-
+      clean glasses; glasses fog; smudged lenses; scratched lenses
     text: >-
       Rinse with lukewarm water, rub a drop of plain dish soap over the lenses, rinse again and
       dry with a microfiber cloth. Shirts and paper towels scratch coatings, and scratches can't
       be polished out. Anti-fog wipes or spray last about a day.
+
+  - question: How do I get used to how I look in glasses?
+    phrasings: >-
+      look nerdy in glasses; hate how i look in glasses; first pair of glasses; glasses make me
+      look older; glasses look weird on me; glasses trendy
+    text: >-
+      New frames always look loud to you for the first 2 weeks, and other people adjust in
+      seconds. If they still feel wrong, it's usually the size: they should match your face's
+      width and follow your brow line. Thin metal, clear or tortoiseshell frames are the easiest
+      to wear, and a slight upsweep lifts the face.

@@ -1,18 +1,13 @@
 topic: hair
 answers:
   - question: What can I do about thinning hair?
-    phrasings:
-      - hairloss
-      - am i going bald
-      - fix hair loss
-      - thinning crown
-      - fix receding hairline
-      - regrow hair
-      - hair loss women
-      - widening part
-      - see my scalp
-      - balding at 22
-      - hair getting thin on top
+    phrasings: >-
+      hairloss; am i going bald; fix hair loss; thinning crown; fix receding hairline; regrow
+      hair; hair loss women; widening part; see my scalp; balding at 22; hair getting thin on top;
+      hair thinner than it used to be; crown thin; part getting wider; scalp visible under light;
+      stop balding; save my hair; losing hair young; ponytail thinner; thinning temples options;
+      can hair grow back; receding what can i do; what works for receding hairline; crown
+      hairloss; hairloss treatment that works; hairloss in photos crown
     text: >-
       Gradual thinning is very common, and acting early keeps the most hair. Take photos of your
       hairline, part and crown monthly in the same light. Over-the-counter minoxidil has the best
@@ -21,28 +16,19 @@ answers:
       fuller.
 
   - question: Which haircut works with a receding hairline?
-    phrasings:
-      - haircut for receding hairline
-      - hide receding hairline
-      - widows peak
-      - haircut temples receding
-      - style receding hairline
-      - uneven hairline haircut
+    phrasings: >-
+      haircut for receding hairline; hide receding hairline; widows peak; haircut temples
+      receding; style receding hairline; uneven hairline haircut; haircut balding; buzz receding
+      hairline; bad hairline haircut; fringe receding hairline; high temples
     text: >-
       Go shorter and add texture. A textured crop or French crop worn forward blurs the corners,
       and a crew cut or buzz cut with a fade lowers the contrast so the top looks denser. Use
       matte clay or powder. Long comb-overs, slick backs and wet-look gel show the temples most.
 
   - question: How do I make thinning hair look fuller?
-    phrasings:
-      - haircut for thinning hair
-      - hide thinning
-      - hide bald spot
-      - hair fibers
-      - thinning crown haircut
-      - product for thinning hair
-      - toppik
-      - scalp shows
+    phrasings: >-
+      haircut for thinning hair; hide thinning; hide bald spot; hair fibers; thinning crown
+      haircut; product for thinning hair; toppik; scalp shows
     text: >-
       Keep the sides shorter than the top, and the top short and textured; on longer hair, choose
       a blunt cut and a zigzag or side part. Blow-dry with mousse and use matte products, since
@@ -50,13 +36,9 @@ answers:
       crown or part until your next wash.
 
   - question: Is my hairline receding or just maturing?
-    phrasings:
-      - mature hairline
-      - is my hairline receding
-      - receding hairline
-      - hairline
-      - signs of balding
-      - temples receding normal
+    phrasings: >-
+      mature hairline; is my hairline receding; receding hairline; hairline; signs of balding;
+      temples receding normal
     text: >-
       Most men's hairlines move back about half an inch to an inch between 17 and 30, evenly, and
       then stop; that's a mature hairline. Recession keeps going, deepens into an M, and leaves
@@ -64,14 +46,11 @@ answers:
       3 months in the same light, and get it checked early if it keeps moving.
 
   - question: How much shedding is normal?
-    phrasings:
-      - shedding
-      - hair in the shower drain
-      - how many hairs a day normal
-      - hair on my pillow
-      - hair comes out when i brush
-      - stress hair loss
-      - postpartum shedding
+    phrasings: >-
+      shedding; hair in the shower drain; how many hairs a day normal; hair on my pillow; hair
+      comes out when i brush; stress hair loss; postpartum shedding; lots of hair in my brush;
+      shed a lot; is it normal to lose hair in the shower; hair falling out after baby; hair
+      falling out stress; seasonal shedding; shedding vs balding
     text: >-
       Losing 50 to 100 hairs a day is normal, and it looks like more on wash days or with long
       hair. Stress, illness, childbirth or dieting can cause heavier shedding about 3 months
@@ -79,15 +58,11 @@ answers:
       ask a doctor to check your iron and thyroid.
 
   - question: Does minoxidil work?
-    phrasings:
-      - minoxidil
-      - how to use minoxidil
-      - minoxidil how long
-      - minoxidil shedding
-      - minoxidil side effects
-      - stop minoxidil
-      - minoxidil foam or liquid
-      - how often minoxidil
+    phrasings: >-
+      minoxidil; how to use minoxidil; minoxidil how long; minoxidil shedding; minoxidil side
+      effects; stop minoxidil; minoxidil foam or liquid; how often minoxidil; quit minoxidil what
+      happens; minoxidil forever; minoxidil worth it; minoxidil women; minoxidil safe; minoxidil
+      cats; minoxidil hairline; start minoxidil; minoxidil missed a day
     text: >-
       For many adults, yes. Over-the-counter 5% minoxidil goes on a dry scalp once or twice a day,
       as the label directs. Extra shedding in the first 2 to 8 weeks is common, results take 3 to
@@ -96,16 +71,9 @@ answers:
       under-18s or pregnancy.
 
   - question: Does rosemary oil grow hair?
-    phrasings:
-      - rosemary oil
-      - castor oil hair growth
-      - scalp massage
-      - rice water
-      - onion juice hair
-      - natural remedies hair loss
-      - oil for hair growth
-      - caffeine shampoo
-      - microneedling hair
+    phrasings: >-
+      rosemary oil; castor oil hair growth; scalp massage; rice water; onion juice hair; natural
+      remedies hair loss; oil for hair growth; caffeine shampoo; microneedling hair
     text: >-
       The evidence is thin. Rosemary oil rests mostly on one small study, scalp massage on even
       less, and castor oil and rice water have none for growth, though they can make hair feel
@@ -113,14 +81,9 @@ answers:
       6 months. For real thinning, minoxidil is far better proven.
 
   - question: Do biotin or hair vitamins help?
-    phrasings:
-      - biotin
-      - hair vitamins
-      - hair gummies
-      - supplements for hair
-      - diet for hair
-      - collagen hair
-      - vitamins hair growth
+    phrasings: >-
+      biotin; hair vitamins; hair gummies; supplements for hair; diet for hair; collagen hair;
+      vitamins hair growth
     text: >-
       Only if you're low in something, and a biotin deficiency is rare. High-dose biotin can also
       distort blood tests. Hair does need enough calories, protein, iron, zinc and vitamin D, so
@@ -128,14 +91,11 @@ answers:
       get tested before you supplement.
 
   - question: Do hats cause hair loss?
-    phrasings:
-      - hat hair loss
-      - hat make you bald
-      - gel cause hair loss
-      - washing hair cause hair loss
-      - creatine hair loss
-      - masturbation hair loss
-      - hair products balding
+    phrasings: >-
+      hat hair loss; hat make you bald; gel cause hair loss; washing hair cause hair loss;
+      creatine hair loss; masturbation hair loss; hair products balding; cap make you go bald;
+      beanie every day hair loss; helmet hair loss; dry shampoo hair loss; hat receding hairline;
+      hot showers hair loss
     text: >-
       No, that's a myth. Hats, washing, styling products and masturbation don't cause baldness,
       and the creatine worry comes from one small study that never measured hair. Pattern hair
@@ -143,12 +103,8 @@ answers:
       thin it.
 
   - question: Is baldness inherited?
-    phrasings:
-      - hair loss genetic
-      - my dad is bald
-      - will i go bald
-      - balding mothers side
-      - bald runs in family
+    phrasings: >-
+      hair loss genetic; my dad is bald; will i go bald; balding mothers side; bald runs in family
     text: >-
       Largely, yes, but from both sides of the family and through many genes, so no single
       relative predicts yours. About half of men and many women see some thinning by 50. A photo
@@ -156,12 +112,8 @@ answers:
       best.
 
   - question: Is a hair transplant worth it?
-    phrasings:
-      - hair transplant
-      - transplant turkey
-      - toupee
-      - hair system
-      - scalp micropigmentation
+    phrasings: >-
+      hair transplant; transplant turkey; toupee; hair system; scalp micropigmentation
     text: >-
       A transplant moves your own follicles, takes about a year to show, and works best once hair
       loss has stabilized, usually after 25. It's surgery, so consult a board-certified
@@ -169,11 +121,19 @@ answers:
       hair system, refitted monthly, or scalp micropigmentation for a buzzed look.
 
   - question: Does trimming make hair grow faster?
-    phrasings:
-      - trim grow faster
-      - cutting hair makes it grow thicker
-      - trim hair growth myth
+    phrasings: >-
+      trim grow faster; cutting hair makes it grow thicker; trim hair growth myth
     text: >-
       No, that's a myth. Hair grows from the follicle, which can't tell what happens at the ends.
       Trims remove split ends before they break higher up, so you keep more length and the ends
       look thicker. Every 10 to 12 weeks is enough while you're growing it.
+
+  - question: Does stress or diet cause hair loss?
+    phrasings: >-
+      stress hair loss; low iron hair; vegan hair loss; protein hair loss; lost weight hair
+      shedding; hair loss after covid; will hair grow back after stress
+    text: >-
+      Yes. A big stress, illness, fast weight loss or too little protein or iron can push many
+      hairs into shedding about 2 to 3 months later. It's usually temporary, and regrowth starts
+      within 3 to 6 months of the cause passing. Eat regular meals with enough protein, be gentle
+      with your hair, and have your iron checked if it carries on.

@@ -1,13 +1,9 @@
 topic: hair
 answers:
   - question: How often should I wash my hair?
-    phrasings:
-      - how often shampoo
-      - wash hair every day bad
-      - wash hair
-      - how often wash curly hair
-      - wash hair after gym
-      - shampoo daily
+    phrasings: >-
+      how often shampoo; wash hair every day bad; wash hair; how often wash curly hair; wash hair
+      after gym; shampoo daily
     text: >-
       Go by your scalp. Fine or oily hair often needs washing every day or two, most straight and
       wavy hair every 2 to 3 days, curly hair once or twice a week, and coily hair every 7 to 10
@@ -15,13 +11,10 @@ answers:
       rinse is often enough.
 
   - question: Why does my hair get greasy so fast?
-    phrasings:
-      - oily hair
-      - oily scalp
-      - oily roots dry ends
-      - hair greasy after one day
-      - fix greasy hair
-      - train hair to be less oily
+    phrasings: >-
+      oily hair; oily scalp; oily roots dry ends; hair greasy after one day; fix greasy hair;
+      train hair to be less oily; hair looks oily next day; roots oily by evening; hair still
+      greasy after washing
     text: >-
       Scalp oil is mostly down to genes and hormones, and you can't train it away, so wash as
       often as you need. Massage shampoo into the scalp for a full minute, keep conditioner on the
@@ -29,14 +22,11 @@ answers:
       night, and touch your hair less.
 
   - question: How do I get rid of dandruff?
-    phrasings:
-      - dandruff
-      - dandruff shampoo
-      - itchy scalp
-      - dry scalp
-      - scalp flaky
-      - dandruff vs dry scalp
-      - flakes on my shoulders
+    phrasings: >-
+      dandruff; dandruff shampoo; itchy scalp; dry scalp; scalp flaky; dandruff vs dry scalp;
+      flakes on my shoulders; flakes on my shirt; snow on my shoulders; head itches; white bits in
+      hair; scalp peeling; head and shoulders; nizoral; ketoconazole; flaky head; flakes hair;
+      snow on shirt from head
     text: >-
       Use an anti-dandruff shampoo with ketoconazole, zinc pyrithione or selenium sulfide 2 to 3
       times a week, and leave it on your scalp for 5 minutes before rinsing. Once it clears,
@@ -44,14 +34,9 @@ answers:
       call for a gentler shampoo instead. If nothing changes in a month, have it checked.
 
   - question: How do I use conditioner?
-    phrasings:
-      - conditioner
-      - do i need conditioner
-      - conditioner short hair
-      - shampoo or conditioner first
-      - 2 in 1
-      - how often conditioner
-      - conditioner on scalp
+    phrasings: >-
+      conditioner; do i need conditioner; conditioner short hair; shampoo or conditioner first; 2
+      in 1; how often conditioner; conditioner on scalp
     text: >-
       Use it after every shampoo if your hair is longer than an inch or two. Squeeze out the
       water, spread a coin-sized amount from the mid-lengths to the ends, wait 2 minutes and
@@ -59,15 +44,9 @@ answers:
       hair.
 
   - question: Which shampoo should I use?
-    phrasings:
-      - shampoo
-      - choose shampoo
-      - sulfates bad
-      - sulfate free
-      - silicones
-      - expensive shampoo worth it
-      - hair care routine
-      - basic hair routine
+    phrasings: >-
+      shampoo; choose shampoo; sulfates bad; sulfate free; silicones; expensive shampoo worth it;
+      hair care routine; basic hair routine
     text: >-
       Choose shampoo for your scalp and conditioner for your ends. An oily scalp does well with a
       regular or volumizing shampoo; dry, curly or colored hair with a sulfate-free one. Sulfates
@@ -75,25 +54,17 @@ answers:
       conditioner, and a leave-in or heat protectant.
 
   - question: How do I use dry shampoo?
-    phrasings:
-      - dryshampoo
-      - dryshampoo bad
-      - dryshampoo white residue
-      - how often dryshampoo
+    phrasings: >-
+      dryshampoo; dryshampoo bad; dryshampoo white residue; how often dryshampoo; dryshampoo
+      damage; dryshampoo every day
     text: >-
       Spray it at the roots from about 8 inches away, wait 2 minutes, then massage and brush it
       through. It works best applied the night before. It absorbs oil but doesn't clean, so wash
       after two days of it. Tinted versions avoid a gray cast on dark hair.
 
   - question: Do I need a leave-in or hair mask?
-    phrasings:
-      - leavein
-      - hair mask
-      - deep condition
-      - hair oil
-      - argan oil
-      - oiling hair
-      - coconut oil hair
+    phrasings: >-
+      leavein; hair mask; deep condition; hair oil; argan oil; oiling hair; coconut oil hair
     text: >-
       A leave-in helps any dry, long, curly or colored hair: put a little on damp ends after each
       wash. Use a mask once a week in place of conditioner, for 5 to 20 minutes. Oil adds shine
@@ -101,15 +72,10 @@ answers:
       best before shampooing.
 
   - question: How do I remove product buildup?
-    phrasings:
-      - buildup
-      - clarifying shampoo
-      - hard water hair
-      - hair feels waxy
-      - chlorine hair
-      - swimming hair
-      - wash out pomade
-      - scalp scrub
+    phrasings: >-
+      buildup; clarifying shampoo; hard water hair; hair feels waxy; chlorine hair; swimming hair;
+      wash out pomade; scalp scrub; swimming damage hair; pool hair; ocean hair; hair feels
+      coated; sticky hair after washing
     text: >-
       Use a clarifying shampoo every 2 to 4 weeks, lathering twice, and follow with conditioner.
       For hard water or chlorine, choose a chelating shampoo with EDTA. Before swimming, soak your
@@ -117,13 +83,9 @@ answers:
       conditioner through dry hair first.
 
   - question: Is it better to skip shampoo?
-    phrasings:
-      - no poo
-      - water only hair washing
-      - stop using shampoo
-      - co wash
-      - shampoo bad for hair
-      - cold water rinse hair
+    phrasings: >-
+      no poo; water only hair washing; stop using shampoo; co wash; shampoo bad for hair; cold
+      water rinse hair; wash hair with only conditioner; conditioner instead of shampoo
     text: >-
       For most scalps, no. Water alone leaves oil and product behind, which can bring itching and
       flakes. Dry curls and coils may do well washing with conditioner between shampoos.
@@ -131,19 +93,11 @@ answers:
       little.
 
   - question: How do I fix dry, damaged hair?
-    phrasings:
-      - damaged hair
-      - dry hair
-      - hair like straw
-      - breakage
-      - brittle hair
-      - bleach damage
-      - heat damage
-      - olaplex
-      - shiny hair
-      - dull hair
-      - hair breaking
-      - soft hair
+    phrasings: >-
+      damaged hair; dry hair; hair like straw; breakage; brittle hair; bleach damage; heat damage;
+      olaplex; shiny hair; dull hair; hair breaking; soft hair; bleached hair damaged; hair fried
+      from bleach; hair feels rough; hair snapping; gummy hair; crunchy ends; repair hair; dry
+      ends; hair mask for damage; bleach straw; moisturize hair
     text: >-
       Damage can be smoothed but not undone, so protect what's there while new hair grows. Use a
       deep conditioning mask weekly and a leave-in after each wash, and try a bond-repair
@@ -151,25 +105,17 @@ answers:
       and trim half an inch every 8 weeks.
 
   - question: Can split ends be repaired?
-    phrasings:
-      - splitends
-      - fix splitends
-      - prevent splitends
-      - splitends without cutting
+    phrasings: >-
+      splitends; fix splitends; prevent splitends; splitends without cutting; ends frayed; ends
+      look ratty; fix ends without haircut
     text: >-
       Only a trim removes split ends; serums just seal them until the next wash. Ask for a
       "dusting" of a quarter inch every 8 to 12 weeks to keep your length. To prevent them,
       condition, use heat protectant, blot instead of rubbing, and detangle from the ends up.
 
   - question: How should I brush and detangle?
-    phrasings:
-      - tangled hair
-      - detangle
-      - knots in hair
-      - which hair brush
-      - brush wet hair
-      - comb
-      - matted hair
+    phrasings: >-
+      tangled hair; detangle; knots in hair; which hair brush; brush wet hair; comb; matted hair
     text: >-
       Start at the ends and work up in small sections, holding the hair above the knot. Use a
       wide-tooth comb or flexible brush with conditioner or detangling spray. Straight hair is

@@ -1,20 +1,16 @@
 topic: hair
 answers:
   - question: Which haircut suits my face shape?
-    phrasings:
-      - best haircut for my face
-      - what haircut should i get
-      - haircut
-      - haircut ideas
-      - what do i ask the barber for with my face shape
-      - hair for my face shape
-      - new haircut suit me
-      - what should i do with my hair
-      - hair
-      - haircut for men face shape
-      - haircut for women face shape
-      - curly haircut for my face shape
-      - haircut to balance face shape
+    phrasings: >-
+      best haircut for my face; what haircut should i get; haircut; haircut ideas; what do i ask
+      the barber for with my face shape; hair for my face shape; new haircut suit me; what should
+      i do with my hair; hair; haircut for men face shape; haircut for women face shape; curly
+      haircut for my face shape; haircut to balance face shape; want to change my hair; bored of
+      my haircut; need a new look hair; trendy haircut; short haircut for my face shape; long
+      haircut for my face shape; what cut for face shape; medium length haircut face shape; face
+      shape want something short; face shape ideas; what suits my face shape; haircut to soften
+      jaw; haircut for sharper jawline; haircut for pointy chin; haircut for wide cheekbones;
+      haircut for weak chin; make face look shorter haircut
     matches: hair
     shapeNotes:
       oval: >-
@@ -44,26 +40,21 @@ answers:
       use.
 
   - question: Which haircuts should I avoid?
-    phrasings:
-      - haircuts to avoid for my face shape
-      - worst haircut for me
-      - what hair to avoid
-      - haircut that does not suit my face
+    phrasings: >-
+      haircuts to avoid for my face shape; worst haircut for me; what hair to avoid; haircut that
+      does not suit my face; haircut makes face look longer; haircut makes face look rounder; what
+      not to do with hair face shape
     stylesToAvoid: hair
     text: >-
       These are tendencies, not rules. If you love a style, a stylist can usually adapt it by
       moving the part, the fringe or where the length ends.
 
   - question: Would short or long hair suit me?
-    phrasings:
-      - short or long hair
-      - should i cut my hair short
-      - can i pull off short hair
-      - long hair suit my face shape
-      - short hair face shape
-      - thinking of chopping it all off
-      - big chop
-      - medium length hair suit
+    phrasings: >-
+      short or long hair; should i cut my hair short; can i pull off short hair; long hair suit my
+      face shape; short hair face shape; thinking of chopping it all off; big chop; medium length
+      hair suit; how long should my hair be; what length hair suits me; scared to cut hair short;
+      should i grow my hair long; shoulder length suit
     shapeNotes:
       oval: >-
         An oval carries short and long equally well.
@@ -89,13 +80,10 @@ answers:
       in two stages.
 
   - question: Which haircut slims a face?
-    phrasings:
-      - haircut to make face look slimmer
-      - haircut for chubby face
-      - haircut for face fat
-      - hair to hide chubby cheeks
-      - haircut for double chin
-      - make face look longer with hair
+    phrasings: >-
+      haircut to make face look slimmer; haircut for chubby face; haircut for face fat; hair to
+      hide chubby cheeks; haircut for double chin; make face look longer with hair; haircut for
+      fat face; face look less round hair; haircut for full cheeks; plus size haircut
     text: >-
       Vertical lines do it. With short hair, ask for height on top and shorter sides, like a quiff
       with a taper or fade. With longer hair, choose a side part and long layers that start below
@@ -103,13 +91,10 @@ answers:
       cheeks, which add width.
 
   - question: Which haircut suits a big forehead?
-    phrasings:
-      - hide big forehead
-      - big forehead
-      - high forehead haircut
-      - make forehead look smaller
-      - wide forehead hair
-      - high hairline
+    phrasings: >-
+      hide big forehead; big forehead; high forehead haircut; make forehead look smaller; wide
+      forehead hair; high hairline; forehead; bangs for big forehead; insecure about forehead;
+      tall forehead; forehead too wide
     text: >-
       A fringe is the simplest way to shorten a forehead: curtain bangs or side-swept bangs on
       longer hair, and a textured crop or French crop on short hair. A side part with soft pieces
@@ -117,22 +102,16 @@ answers:
       and tight ponytails show the most forehead.
 
   - question: Which haircut suits a small forehead?
-    phrasings:
-      - small forehead
-      - low hairline haircut
-      - short forehead bangs
-      - narrow forehead hair
+    phrasings: >-
+      small forehead; low hairline haircut; short forehead bangs; narrow forehead hair
     text: >-
       Lift hair up and away to open the forehead: a quiff, swept-back layers or a side part with
       root volume. If you want bangs, have them start farther back on the head and keep them wispy
       or parted in the middle, so some skin shows through.
 
   - question: Which haircut works with ears that stick out?
-    phrasings:
-      - big ears haircut
-      - hide ears
-      - ears stick out
-      - ears
+    phrasings: >-
+      big ears haircut; hide ears; ears stick out; ears
     text: >-
       Keep some fullness on the sides so the ears sit within the outline: a scissor cut, a low
       taper, curtains or a shag that covers the top third of the ear. High skin fades and tight
@@ -140,13 +119,9 @@ answers:
       it back.
 
   - question: Which haircut balances a prominent nose?
-    phrasings:
-      - big nose haircut
-      - hair for big nose
-      - big nose
-      - make nose look smaller
-      - nose looks big
-      - hide nose
+    phrasings: >-
+      big nose haircut; hair for big nose; big nose; make nose look smaller; nose looks big; hide
+      nose
     text: >-
       Volume and softness balance a strong nose: a side part, waves, layers or some height at the
       crown. Flat center parts and heavy straight bangs point toward it. Glasses with a bold, low
@@ -154,13 +129,10 @@ answers:
       around 30%, so judge from a photo taken 5 feet away.
 
   - question: Which haircut is low maintenance?
-    phrasings:
-      - simple haircut
-      - haircut with no styling
-      - wash and go haircut
-      - haircut i do not have to style
-      - no time for hair in the morning
-      - haircut that grows out well
+    phrasings: >-
+      simple haircut; haircut with no styling; wash and go haircut; haircut i do not have to
+      style; no time for hair in the morning; haircut that grows out well; hate styling my hair;
+      haircut no effort; haircut for busy mornings; haircut no product
     text: >-
       Pick a cut that follows your natural texture. Short options are a buzz cut, crew cut or
       textured crop, which need under a minute. Longer options are long layers or a collarbone
@@ -168,13 +140,9 @@ answers:
       and skip skin fades and blunt bangs, which need frequent trims.
 
   - question: Which haircut looks professional?
-    phrasings:
-      - professional haircut
-      - haircut for office job
-      - haircut for interview
-      - corporate hair
-      - work appropriate haircut
-      - smart haircut
+    phrasings: >-
+      professional haircut; haircut for office job; haircut for interview; corporate hair; work
+      appropriate haircut; smart haircut
     text: >-
       Tidy edges matter more than the style. A classic side part, crew cut or low taper works for
       short hair, and a lob, long layers, a low bun, neat locs or braids for longer hair. Keep it
@@ -182,13 +150,9 @@ answers:
       interview so it settles.
 
   - question: Which haircut suits my head shape?
-    phrasings:
-      - flat back of head
-      - flat head haircut
-      - big head haircut
-      - small head haircut
-      - bumpy head
-      - wide head
+    phrasings: >-
+      flat back of head; flat head haircut; big head haircut; small head haircut; bumpy head; wide
+      head
     text: >-
       Leave length where you want more curve. For a flat back of the head, ask for a low taper
       with weight or stacked layers left at the crown. For a larger or wider head, keep the sides

@@ -1,16 +1,11 @@
 topic: jawline
 answers:
   - question: How can I get a more defined jawline?
-    phrasings:
-      - jawline
-      - define jawline
-      - improve jawline
-      - sharp jawline without surgery
-      - no jawline
-      - soft jawline
-      - jawline fast
-      - get a jawline
-      - wider jaw
+    phrasings: >-
+      jawline; define jawline; improve jawline; sharp jawline without surgery; no jawline; soft
+      jawline; jawline fast; get a jawline; wider jaw; jaw blends into neck; jawline tips; better
+      jawline; jawline like a model; jawline naturally; jawline hidden; what works for jawline;
+      jawline not visible
     scanDetail: jawline
     text: >-
       Bone sets the shape, and nothing you do at home changes it. How clearly it shows depends on
@@ -19,14 +14,10 @@ answers:
       clean neckline or a little contour, and a haircut that's neat around the jaw.
 
   - question: Does mewing work?
-    phrasings:
-      - mewing
-      - mewing myth
-      - mewing results
-      - how long mewing
-      - mewing adults
-      - mewing change jawline
-      - mewing at 25
+    phrasings: >-
+      mewing; mewing myth; mewing results; how long mewing; mewing adults; mewing change jawline;
+      mewing at 25; mewing at 16; mewing teen; too late to mew; mewing age; mewing for months no
+      change; mewing double chin; what is mewing; mewing safe; mewing worth it; mewing noresults
     text: >-
       There's no good evidence that mewing reshapes the jaw, least of all in adults, whose bones
       have finished growing. Pressing your tongue up does tighten the area under the chin while
@@ -34,13 +25,9 @@ answers:
       weight change. Posture and grooming give more visible results.
 
   - question: Where should my tongue rest?
-    phrasings:
-      - how to mew properly
-      - mewing correctly
-      - hard mewing
-      - mewing technique
-      - tongue rest
-      - how often mewing
+    phrasings: >-
+      how to mew properly; mewing correctly; hard mewing; mewing technique; tongue rest; how often
+      mewing
     text: >-
       A relaxed rest position is lips closed, teeth slightly apart, and the tongue lying lightly
       against the roof of your mouth, with the tip just behind your front teeth. Breathe through
@@ -48,15 +35,10 @@ answers:
       clenching can strain your jaw and shift teeth.
 
   - question: Does chewing gum build a jawline?
-    phrasings:
-      - gum
-      - gum jawline
-      - gum myth
-      - hard gum
-      - masseter
-      - chew hard food jaw
-      - how long chew gum
-      - chew on one side
+    phrasings: >-
+      gum; gum jawline; gum myth; hard gum; masseter; chew hard food jaw; how long chew gum; chew
+      on one side; eating tough food jaw; chewing widen jaw; chewing bigger jaw muscles; gum
+      double chin; gum face fat
     text: >-
       Not really. Heavy chewing can slightly enlarge the masseter muscles at the back of the jaw,
       which makes the face wider rather than sharper. It doesn't burn chin fat or change bone, and
@@ -64,13 +46,9 @@ answers:
       fine; stop if your jaw aches.
 
   - question: Do jaw trainers work?
-    phrasings:
-      - jawtrainer
-      - jawtrainer worth it
-      - jawtrainer safe
-      - chin strap
-      - v line mask
-      - face slimming strap
+    phrasings: >-
+      jawtrainer; jawtrainer worth it; jawtrainer safe; chin strap; v line mask; face slimming
+      strap
     text: >-
       There's little evidence for them, and they aren't worth the risk. Chewing devices work the
       masseter muscles but can't remove fat or change bone, and the heavy load can strain the jaw
@@ -78,25 +56,19 @@ answers:
       or so. Posture does more.
 
   - question: Do jaw exercises or face yoga work?
-    phrasings:
-      - faceyoga
-      - jawline exercise
-      - exercise for jawline
-      - exercise double chin
-      - exercise face fat
-      - exercise cheekbones
+    phrasings: >-
+      faceyoga; jawline exercise; exercise for jawline; exercise double chin; exercise face fat;
+      exercise cheekbones
     text: >-
       The evidence is limited: one small study found slightly fuller cheeks after 20 weeks of
       daily practice. Exercises can't spot-reduce fat or change bone. What does help a jaw show is
       neck posture, so try 10 chin tucks twice a day, along with regular full-body exercise.
 
   - question: How do I reduce a double chin?
-    phrasings:
-      - doublechin
-      - fix double chin
-      - double chin but skinny
-      - hide double chin
-      - double chin in photos
+    phrasings: >-
+      doublechin; fix double chin; double chin but skinny; hide double chin; double chin in
+      photos; fat under jaw; saggy under chin; turkey neck; chin disappears when i look down;
+      pouch under chin
     text: >-
       Fullness under the chin comes from genetics, posture and overall body fat, and slim people
       have it too. You can't spot-reduce it. Keep your head over your shoulders and practice chin
@@ -104,16 +76,12 @@ answers:
       level. A short beard or soft contour under the jaw shades it well.
 
   - question: How do I slim my face?
-    phrasings:
-      - facefat
-      - lose face fat
-      - slim face
-      - lose weight face
-      - chubby cheeks
-      - body fat for jawline
-      - will losing weight change my face
-      - lose weight
-      - calorie deficit
+    phrasings: >-
+      facefat; lose face fat; slim face; lose weight face; chubby cheeks; body fat for jawline;
+      will losing weight change my face; lose weight; calorie deficit; lose fat just in my face;
+      face round but body skinny; cheeks too full; lose pounds face; what body fat percent; diet
+      for jawline; thin out my face; intermittent fasting face; gained weight face; fix facefat;
+      fix chubby cheeks; facefat exercise diet
     text: >-
       You can't spot-reduce: the face follows overall body fat, and genetics decides how full your
       cheeks stay. They often slim naturally through the twenties. If losing weight is right for
@@ -121,14 +89,11 @@ answers:
       exercise. Less salt and alcohol and more sleep cut puffiness within days.
 
   - question: Why is my face puffy?
-    phrasings:
-      - puffy
-      - puffy face morning
-      - fix puffy face
-      - face bloated
-      - salt face
-      - sodium puffy
-      - puffy before event
+    phrasings: >-
+      puffy; puffy face morning; fix puffy face; face bloated; salt face; sodium puffy; puffy
+      before event; face looks bigger in the morning; face swells after salty food; hold water in
+      face; face puffy after drinking; reduce bloat face; potassium puffy; salt make face fat;
+      coffee puffy face; carbs puffy face; sugar puffy face
     text: >-
       Morning puffiness is fluid that settles while you lie down, and salt, alcohol and short
       sleep add to it. Splash with cold water or use a cool compress for a few minutes, drink some
@@ -136,14 +101,9 @@ answers:
       salty dinner and sleep with your head slightly raised.
 
   - question: What helps a chin that sits back?
-    phrasings:
-      - weakchin
-      - fix weak chin
-      - side profile
-      - chin
-      - improve side profile
-      - hide weak chin
-      - chin projection
+    phrasings: >-
+      weakchin; fix weak chin; side profile; chin; improve side profile; hide weak chin; chin
+      projection
     text: >-
       Chin position is bone, so exercises won't move it, but styling changes the profile a lot. A
       beard left longer at the chin adds projection; without one, try a touch of highlighter on
@@ -151,16 +111,9 @@ answers:
       If your bite feels off, an orthodontist can assess it.
 
   - question: How do I soften a strong jaw or chin?
-    phrasings:
-      - soften jawline
-      - jaw too wide
-      - big jaw
-      - big chin
-      - pointy chin
-      - long chin
-      - slim jaw
-      - hide wide jaw
-      - cleft chin
+    phrasings: >-
+      soften jawline; jaw too wide; big jaw; big chin; pointy chin; long chin; slim jaw; hide wide
+      jaw; cleft chin
     text: >-
       Curves and volume elsewhere balance it. Try soft layers or waves that end below the jaw, a
       side part, and round or oval glasses. A little matte contour on the corners of the jaw or
@@ -168,14 +121,9 @@ answers:
       where you want more.
 
   - question: How can I bring out my cheekbones?
-    phrasings:
-      - cheekbone
-      - define cheekbones
-      - hollow cheeks
-      - high cheekbones
-      - get cheekbones
-      - flat cheekbones
-      - cheeks
+    phrasings: >-
+      cheekbone; define cheekbones; hollow cheeks; high cheekbones; get cheekbones; flat
+      cheekbones; cheeks
     scanDetail: cheekbones
     text: >-
       Cheekbones are bone structure, and hollow cheeks are mostly genetics, so exercises won't
@@ -184,15 +132,9 @@ answers:
       line. Good sleep and less salt reduce the puffiness that blurs them.
 
   - question: Does gua sha or icing work?
-    phrasings:
-      - guasha
-      - guasha jawline
-      - ice face
-      - ice roller
-      - ice water face
-      - how to guasha
-      - how often guasha
-      - cold shower face
+    phrasings: >-
+      guasha; guasha jawline; ice face; ice roller; ice water face; how to guasha; how often
+      guasha; cold shower face
     text: >-
       They reduce puffiness for a few hours by moving fluid, and they feel nice, but the effect is
       temporary and they can't change fat or bone. For gua sha, use a little oil and light strokes
@@ -200,16 +142,31 @@ answers:
       it moving for a minute or two.
 
   - question: Does working out change my face?
-    phrasings:
-      - exercise face
-      - gym jawline
-      - neck exercise
-      - thick neck
-      - neck curls
-      - creatine face puffy
-      - testosterone jawline naturally
+    phrasings: >-
+      exercise face; gym jawline; neck exercise; thick neck; neck curls; creatine face puffy;
+      testosterone jawline naturally
     text: >-
       Over a few months, regular exercise can lower body fat and improve posture and skin color,
       and all of that shows in the face. It won't grow your jawbone. Aim for 150 minutes a week
       plus two strength sessions. For the neck, press your head gently into your palm for 10
       seconds in each direction, and skip neck bridges.
+
+  - question: Can I change my bone structure naturally?
+    phrasings: >-
+      change bone structure; grow jaw bone; reshape nose naturally; nose exercises; grow
+      cheekbones; is jawline genetic; jaw genetics; move maxilla forward; subliminals face
+    text: >-
+      No. Adult facial bone is set by genetics and growth, and no exercise, massage or gadget
+      reshapes it. What changes is everything on top: body fat, puffiness, posture, skin, hair and
+      beard. That's also what's behind nearly every before-and-after you see, along with lighting
+      and age.
+
+  - question: What should I eat for my face and jaw?
+    phrasings: >-
+      diet for jawline; what to eat for glowup; foods that debloat; protein face; healthy diet
+      face; cut out sugar face; keto face
+    text: >-
+      No food targets the face. What shows is the overall pattern: regular meals with protein,
+      vegetables, fruit and whole grains, and enough water. Salty takeout and alcohol cause
+      next-day puffiness, while potassium from bananas, potatoes and beans helps balance it.
+      Strict diets tend to cost you hair and skin quality.

@@ -1,12 +1,8 @@
 topic: hair
 answers:
   - question: Would a bob suit me?
-    phrasings:
-      - bob
-      - bob face shape
-      - should i get a bob
-      - bob or lob
-      - can i pull off a bob
+    phrasings: >-
+      bob; bob face shape; should i get a bob; bob or lob; can i pull off a bob
     styleId: chin-length-bob
     text: >-
       The eye goes to wherever a bob ends. Chin length adds width at the jaw, while a lob at the
@@ -14,12 +10,8 @@ answers:
       layers keep thick hair from forming a triangle. Trim every 6 to 8 weeks.
 
   - question: Would a wolf cut suit me?
-    phrasings:
-      - wolfcut
-      - wolfcut face shape
-      - shag
-      - wolfcut straight hair
-      - ask for wolfcut
+    phrasings: >-
+      wolfcut; wolfcut face shape; shag; wolfcut straight hair; ask for wolfcut
     styleId: layered-shag
     text: >-
       A wolf cut is a shag with short, choppy layers at the crown, wispy ends and usually curtain
@@ -27,13 +19,9 @@ answers:
       blow-dry, and fine hair does better with fewer layers. Reshape it every 8 to 10 weeks.
 
   - question: Should I get layers?
-    phrasings:
-      - layers
-      - layers face shape
-      - face framing layers
-      - layers or blunt
-      - butterfly cut
-      - where should layers start
+    phrasings: >-
+      layers; layers face shape; face framing layers; layers or blunt; butterfly cut; where should
+      layers start
     styleId: long-layers
     text: >-
       Layers remove weight and add movement, so they help thick, wavy and curly hair most. Fine
@@ -42,15 +30,9 @@ answers:
       face.
 
   - question: Should I wear a middle part or a side part?
-    phrasings:
-      - middlepart or sidepart
-      - middlepart suit me
-      - middlepart face shape
-      - sidepart face shape
-      - which way to part my hair
-      - middlepart
-      - sidepart
-      - change my part
+    phrasings: >-
+      middlepart or sidepart; middlepart suit me; middlepart face shape; sidepart face shape;
+      which way to part my hair; middlepart; sidepart; change my part
     shapeNotes:
       oval: >-
         An oval can wear either a middle or a side part.
@@ -74,14 +56,9 @@ answers:
       and clip it for 10 minutes. It settles in about 2 weeks.
 
   - question: Would a bun or ponytail suit me?
-    phrasings:
-      - bun
-      - ponytail
-      - hair up or down
-      - bun face shape
-      - how long for a man bun
-      - tie my hair back
-      - hair up suit
+    phrasings: >-
+      bun; ponytail; hair up or down; bun face shape; how long for a man bun; tie my hair back;
+      hair up suit
     styleId: top-knot
     text: >-
       A high bun or ponytail adds height, and a low one keeps the face's length as it is. Leave a
@@ -89,15 +66,12 @@ answers:
       hair. Use a fabric tie, keep it loose and vary the position to protect your hairline.
 
   - question: How do I get through the awkward stage?
-    phrasings:
-      - growout
-      - growout awkward phase
-      - awkward length
-      - growing out my hair
-      - growout buzz cut
-      - growout pixie
-      - grow long hair men
-      - growout fade
+    phrasings: >-
+      growout; growout awkward phase; awkward length; growing out my hair; growout buzz cut;
+      growout pixie; grow long hair men; growout fade; how long from buzz to long hair; buzz to
+      middlepart; how long growout buzz; growing hair looks bad; in between length; how long to
+      grow a flow; growout undercut; should i trim while growing out; growout mullet; growout
+      layers; growout bob
     text: >-
       Months 3 to 8 are the awkward ones. Keep getting a cleanup every 8 to 10 weeks, and say "I'm
       growing it out, just tidy the neck and ears," so the top can catch up. Push it back with a
@@ -105,14 +79,10 @@ answers:
       month, ear length takes about a year.
 
   - question: How can I make my hair grow faster?
-    phrasings:
-      - hair grow fast
-      - how fast does hair grow
-      - how long to grow hair
-      - hair not growing
-      - grow longer hair
-      - hair stuck at same length
-      - how long for hair to grow back
+    phrasings: >-
+      hair grow fast; how fast does hair grow; how long to grow hair; hair not growing; grow
+      longer hair; hair stuck at same length; how long for hair to grow back; hair grows slow;
+      hair growth tips; inches per month hair; hair will not get longer; length retention
     text: >-
       Hair grows about half an inch a month, or 6 inches a year, and no product speeds that up
       much. What you can do is keep the length you grow: condition every wash, limit heat and
@@ -120,13 +90,8 @@ answers:
       since a shortage slows growth.
 
   - question: Are hair extensions a good idea?
-    phrasings:
-      - extensions
-      - clip in extensions
-      - tape ins
-      - wig
-      - weave
-      - extensions damage
+    phrasings: >-
+      extensions; clip in extensions; tape ins; wig; weave; extensions damage
     text: >-
       Clip-ins and halo extensions are gentlest, because they come out at night. Tape-ins and
       sew-ins need moving up every 6 to 8 weeks, and can strain fine hair. Match the color to your

@@ -1,16 +1,10 @@
 answers:
   - question: What makeup does a beginner need?
-    phrasings:
-      - start makeup
-      - simple makeup
-      - natural makeup
-      - no makeup makeup look
-      - everyday makeup
-      - makeup for school
-      - makeup kit
-      - 5 minute makeup
-      - makeup for work
-      - clean girl makeup
+    phrasings: >-
+      start makeup; simple makeup; natural makeup; no makeup makeup look; everyday makeup; makeup
+      for school; makeup kit; 5 minute makeup; makeup for work; clean girl makeup; first makeup
+      products; learn makeup; makeup essentials; makeup without foundation; light makeup; cheap
+      makeup; makeup for interview
     text: >-
       Five things cover it: a skin tint or concealer, cream blush, brow gel, mascara and a tinted
       lip balm. After moisturizer and sunscreen, dab concealer only where you want it, tap on
@@ -18,26 +12,19 @@ answers:
       fine.
 
   - question: What order does makeup go in?
-    phrasings:
-      - makeup order
-      - concealer or foundation first
-      - makeup steps
-      - sunscreen under makeup order
-      - primer order
+    phrasings: >-
+      makeup order; concealer or foundation first; makeup steps; sunscreen under makeup order;
+      primer order
     text: >-
       Skincare and sunscreen come first; wait a few minutes. Then primer if you use it,
       foundation, concealer, any cream contour and blush, powder, brows, eyes, lips and setting
       spray. The rule is thin to thick, and creams before powders.
 
   - question: How do I find my foundation shade?
-    phrasings:
-      - foundation shade
-      - foundation match
-      - foundation looks orange
-      - foundation oxidize
-      - foundation too light
-      - foundation
-      - choose foundation
+    phrasings: >-
+      foundation shade; foundation match; foundation looks orange; foundation oxidize; foundation
+      too light; foundation; choose foundation; choose foundation color; right foundation color;
+      foundation does not match neck; foundation too dark; foundation too pink
     text: >-
       Swipe three close shades along your jaw, wait 10 minutes in case they darken, and check in
       daylight. The right one disappears into both face and neck. If it looks orange, go cooler or
@@ -45,13 +32,8 @@ answers:
       hydrating one.
 
   - question: How do I find my undertone?
-    phrasings:
-      - undertone
-      - warm or cool
-      - cool toned or warm toned
-      - olive skin
-      - veins undertone
-      - skin tone
+    phrasings: >-
+      undertone; warm or cool; cool toned or warm toned; olive skin; veins undertone; skin tone
     text: >-
       Look at your wrist in daylight. Blue or purple veins suggest cool, green suggests warm, and
       a mix suggests neutral. Then try jewelry: silver tends to flatter cool skin and gold warm.
@@ -59,15 +41,11 @@ answers:
       when you tan.
 
   - question: Why does my foundation look cakey?
-    phrasings:
-      - cakey
-      - foundation patchy
-      - makeup cakey
-      - foundation clings to dry skin
-      - makeup pilling
-      - foundation settles in pores
-      - makeup looks textured
-      - apply foundation
+    phrasings: >-
+      cakey; foundation patchy; makeup cakey; foundation clings to dry skin; makeup pilling;
+      foundation settles in pores; makeup looks textured; apply foundation; foundation around nose
+      breaks up; foundation flaky; foundation streaky; makeup looks heavy; powder looks dry;
+      foundation sits on top of skin
     text: >-
       It's usually too much product or dry skin underneath. Moisturize and wait 5 minutes, then
       press on half a pump with a damp sponge, adding thin layers only where needed. Powder just
@@ -75,16 +53,11 @@ answers:
       match your primer's base, water or silicone.
 
   - question: How do I make makeup last all day?
-    phrasings:
-      - makeup melts
-      - makeup oily skin
-      - setting spray
-      - setting powder
-      - primer
-      - makeup slides off
-      - sweat proof makeup
-      - makeup last longer
-      - foundation oily skin
+    phrasings: >-
+      makeup melts; makeup oily skin; setting spray; setting powder; primer; makeup slides off;
+      sweat proof makeup; makeup last longer; foundation oily skin; makeup gone by noon; makeup
+      gets shiny; makeup in humidity; do i need primer; blush fades; makeup transfer; baking
+      makeup; blush disappears; makeup disappears
     text: >-
       Use a light moisturizer, a mattifying or gripping primer and thin layers of long-wear
       foundation. Press translucent powder into the T-zone, then mist with setting spray. During
@@ -92,14 +65,9 @@ answers:
       mascara.
 
   - question: How do I cover dark circles?
-    phrasings:
-      - concealer
-      - hide dark circles
-      - concealer creasing
-      - color corrector
-      - concealer under eyes
-      - concealer shade
-      - makeup dark circles
+    phrasings: >-
+      concealer; hide dark circles; concealer creasing; color corrector; concealer under eyes;
+      concealer shade; makeup dark circles
     text: >-
       Moisturize, then tap a little color corrector on the darkest part: peach for lighter skin,
       orange for deeper. Add a small dot of concealer, at most one shade lighter than your skin,
@@ -107,14 +75,9 @@ answers:
       powder. Less product creases less.
 
   - question: How do I cover a pimple or redness?
-    phrasings:
-      - hide acne
-      - concealer acne
-      - makeup acne prone skin
-      - hide redness
-      - does makeup cause acne
-      - green corrector
-      - hide acne scars makeup
+    phrasings: >-
+      hide acne; concealer acne; makeup acne prone skin; hide redness; does makeup cause acne;
+      green corrector; hide acne scars makeup
     text: >-
       Use a concealer that matches your skin exactly, since a lighter one highlights the bump. Dab
       it on with a small brush, wait 30 seconds, tap the edges and set with powder. A thin green
@@ -122,26 +85,17 @@ answers:
       night.
 
   - question: Can men wear subtle makeup?
-    phrasings:
-      - makeup for men
-      - men concealer
-      - undetectable makeup
-      - makeup without anyone noticing
+    phrasings: >-
+      makeup for men; men concealer; undetectable makeup; makeup without anyone noticing
     text: >-
       Of course, and done lightly nobody can tell. Tap a concealer that matches your skin on
       blemishes and under the eyes, add translucent powder where you shine, and tidy your brows
       with clear gel. Keep product out of stubble, check in daylight, and wash it off at night.
 
   - question: How should I remove makeup?
-    phrasings:
-      - remove makeup
-      - sleep in makeup
-      - micellar water
-      - makeup wipes
-      - double cleanse
-      - cleansing oil
-      - cleansing balm
-      - waterproof mascara remove
+    phrasings: >-
+      remove makeup; sleep in makeup; micellar water; makeup wipes; double cleanse; cleansing oil;
+      cleansing balm; waterproof mascara remove
     text: >-
       Massage a cleansing balm or oil onto dry skin for 30 to 60 seconds, rinse, then wash with
       your usual cleanser. That's a double cleanse, and you need it only for makeup or
@@ -149,13 +103,9 @@ answers:
       rubbing. Keep wipes for travel, and try never to sleep in it.
 
   - question: How often should I clean brushes and replace makeup?
-    phrasings:
-      - clean makeup brushes
-      - makeup expire
-      - beauty blender
-      - brush or sponge
-      - old makeup
-      - skincare expire
+    phrasings: >-
+      clean makeup brushes; makeup expire; beauty blender; brush or sponge; old makeup; skincare
+      expire
     text: >-
       Wash brushes weekly and sponges after each use with gentle soap, and dry them flat. Replace
       mascara and sponges every 3 months, liquids and creams after 6 to 12 months, and powders
@@ -163,22 +113,16 @@ answers:
       or separates.
 
   - question: How do I do makeup with glasses?
-    phrasings:
-      - makeup with glasses
-      - glasses rub off foundation
-      - eye makeup glasses
-      - lashes hit glasses
+    phrasings: >-
+      makeup with glasses; glasses rub off foundation; eye makeup glasses; lashes hit glasses
     text: >-
       Keep foundation thin on your nose, and set it with eye primer and powder where the pads sit.
       Curl your lashes so they clear the lenses, and conceal under the eyes, where frames cast a
       shadow. Match liner to the frame: thin with thin, bolder with bold.
 
   - question: Which makeup works on mature skin?
-    phrasings:
-      - makeup mature skin
-      - makeup over 50
-      - makeup settles in wrinkles
-      - makeup dry skin
+    phrasings: >-
+      makeup mature skin; makeup over 50; makeup settles in wrinkles; makeup dry skin
     text: >-
       Go for moisture and thin layers. Use a hydrating skin tint, cream blush placed high, and
       concealer only at the inner corners. Keep powder to the sides of the nose, since it settles

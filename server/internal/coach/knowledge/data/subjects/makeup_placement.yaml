@@ -1,10 +1,7 @@
 answers:
   - question: Which makeup suits my face shape?
-    phrasings:
-      - makeup
-      - makeup for my face shape
-      - makeup tips suit me
-      - makeup placement
+    phrasings: >-
+      makeup; makeup for my face shape; makeup tips suit me; makeup placement
     matches: makeup
     shapeNotes:
       oval: >-
@@ -29,15 +26,10 @@ answers:
       you think, and check in daylight.
 
   - question: Where should I contour?
-    phrasings:
-      - contour
-      - contour for my face shape
-      - how to contour
-      - contour placement
-      - start contour
-      - contour slim face
-      - contour cheekbones
-      - where does bronzer go
+    phrasings: >-
+      contour; contour for my face shape; how to contour; contour placement; start contour;
+      contour slim face; contour cheekbones; where does bronzer go; contour chubby cheeks; fake
+      cheekbones makeup; makeup slim face; contour big forehead; where to put contour
     shapeNotes:
       oval: >-
         On an oval, a soft line under the cheekbones is all you need.
@@ -62,13 +54,9 @@ answers:
       at the ear, stop below the outer corner of your eye, and blend upward until there's no edge.
 
   - question: Where should I put blush?
-    phrasings:
-      - blush
-      - blush placement
-      - blush for my face shape
-      - apply blush
-      - blush color
-      - cream or powder blush
+    phrasings: >-
+      blush; blush placement; blush for my face shape; apply blush; blush color; cream or powder
+      blush
     shapeNotes:
       oval: >-
         On an oval, start on the apples and blend up along the cheekbones.
@@ -91,13 +79,10 @@ answers:
       on deeper skin.
 
   - question: What is the difference between bronzer and contour?
-    phrasings:
-      - bronzer vs contour
-      - bronzer
-      - contour looks muddy
-      - contour orange
-      - contour shade
-      - cream or powder contour
+    phrasings: >-
+      bronzer vs contour; bronzer; contour looks muddy; contour orange; contour shade; cream or
+      powder contour; contour looks dirty; contour patchy; contour stripe; blend contour; contour
+      too harsh; contour pale skin
     text: >-
       Contour imitates shadow, so it's matte and cool-toned and goes in the hollows: under the
       cheekbones and jaw. Bronzer imitates sun, so it's warm and goes on the high points:
@@ -105,11 +90,8 @@ answers:
       blend upward. Put creams on before powder.
 
   - question: Where does highlighter go?
-    phrasings:
-      - highlighter
-      - apply highlighter
-      - highlighter face shape
-      - highlighter texture
+    phrasings: >-
+      highlighter; apply highlighter; highlighter face shape; highlighter texture
     styleId: center-highlight
     text: >-
       Tap a little on the tops of the cheekbones, the inner corners of the eyes and the cupid's
@@ -117,11 +99,8 @@ answers:
       skin, champagne medium, and gold or bronze deep skin.
 
   - question: How do I contour my nose?
-    phrasings:
-      - nose contour
-      - slim nose makeup
-      - make nose smaller with makeup
-      - contour wide nose
+    phrasings: >-
+      nose contour; slim nose makeup; make nose smaller with makeup; contour wide nose
     text: >-
       With a small brush and a cool, matte shade, draw two thin lines down the sides of the
       bridge; closer lines look narrower. Shade under the tip to shorten it. Blend with a
@@ -129,22 +108,28 @@ answers:
       visible in daylight.
 
   - question: How do I contour my jaw?
-    phrasings:
-      - contour jawline
-      - contour double chin
-      - makeup for jawline
-      - makeup hide double chin
-      - makeup define jawline
+    phrasings: >-
+      contour jawline; contour double chin; makeup for jawline; makeup hide double chin; makeup
+      define jawline
     text: >-
       Sweep a matte, cool-toned shade just under the jawbone from ear to chin, and blend it down
       onto the neck so there's no stripe. For the area under the chin, shade a soft triangle
       pointing toward the throat. Keep shimmer away from it, and set with powder.
 
   - question: Which makeup should I avoid?
-    phrasings:
-      - makeup to avoid for my face shape
-      - makeup mistakes
-      - worst makeup
+    phrasings: >-
+      makeup to avoid for my face shape; makeup mistakes; worst makeup
     stylesToAvoid: makeup
     text: >-
       These are tendencies, not rules. Makeup washes off, so try it and take a photo in daylight.
+
+  - question: Which contour and blush suit deep skin?
+    phrasings: >-
+      contour dark skin; contour looks ashy; deep skin tone contour; makeup looks gray on dark
+      skin; blush for dark skin; foundation ashy; bronzer deep skin; powder flashback; brown skin
+      makeup
+    text: >-
+      Ashiness comes from shades that are too light, too gray or made on a white base. For
+      contour, choose a rich espresso or red-brown cream about two shades deeper than your skin; a
+      deeper foundation or concealer works well. Berry, brick and orange blush stay vivid, and a
+      tinted or yellow-toned powder sets without a cast.

@@ -2,210 +2,84 @@ isConversational: true
 isOffTopic: true
 answers:
   - question: Can you help with code or gadgets?
-    phrasings:
-      - python
-      - javascript
-      - sql
-      - write code
-      - programming
-      - excel
-      - laptop
-      - wifi
-      - printer
-      - computer
-      - iphone battery
-      - spreadsheet
-      - html
-      - password
-      - keyboard
-      - software bug
+    phrasings: >-
+      python; javascript; sql; write code; programming; excel; laptop; wifi; printer; computer;
+      iphone battery; spreadsheet; html; password; keyboard; software bug; gaming laptop; gaming
+      pc; best phone; headphones; android; tv
     text: >-
       Tech is outside what I know. I can help with your face shape, hair, beard, glasses, makeup,
       skincare and jawline. What would you like to work on?
 
   - question: Can you help with homework?
-    phrasings:
-      - homework
-      - essay
-      - math
-      - equation
-      - capital city
-      - translate
-      - history war
-      - physics
-      - chemistry exam
-      - square root
-      - poem
-      - write a story
-      - solve
-      - cover letter
-      - resume
-      - write an email
-      - planet
-      - population
-      - area of
-      - calculate
-      - meaning of life
+    phrasings: >-
+      homework; essay; math; equation; capital city; translate; history war; physics; chemistry
+      exam; square root; poem; write a story; solve; cover letter; resume; write an email; planet;
+      population; area of; calculate; meaning of life; six pack; abs; bench press; marathon; learn
+      spanish; learn a language; study for exam; biceps
     text: >-
-      Writing and schoolwork are outside what I know. I can help with your face shape, hair,
-      beard, glasses, makeup, skincare and jawline. What would you like to work on?
+      That one is outside what I know. I can help with your face shape, hair, beard, glasses,
+      makeup, skincare and jawline. What would you like to work on?
 
   - question: What is in the news?
-    phrasings:
-      - weather forecast
-      - election
-      - president
-      - politics
-      - news
-      - who won
-      - football
-      - soccer
-      - basketball
-      - nba
-      - nfl
-      - world cup
-      - super bowl
-      - game score
-      - match score
-      - vote
-      - weather today
-      - weather tomorrow
-      - what time is it
-      - rain tomorrow
+    phrasings: >-
+      weather; champions league; weather forecast; election; president; politics; news; who won;
+      football; soccer; basketball; nba; nfl; world cup; super bowl; game score; match score;
+      vote; weather today; weather tomorrow; what time is it; rain tomorrow
     text: >-
-      I don't follow news, sports or weather. I can help with your face shape, hair, beard,
-      glasses, makeup, skincare and jawline. What would you like to work on?
+      News, sports and weather are outside what I know. I can help with your face shape, hair,
+      beard, glasses, makeup, skincare and jawline. What would you like to work on?
 
   - question: Can you help with money?
-    phrasings:
-      - bitcoin
-      - crypto
-      - stocks
-      - invest
-      - taxes
-      - mortgage
-      - credit score
-      - loan
-      - salary
-      - lawyer
-      - landlord
-      - make money
-      - insurance
-      - credit card
-      - rent
+    phrasings: >-
+      bitcoin; crypto; stocks; invest; taxes; mortgage; credit score; loan; salary; lawyer;
+      landlord; make money; insurance; credit card; rent
     text: >-
       Money and legal questions are outside what I know. I can help with your face shape, hair,
       beard, glasses, makeup, skincare and jawline. What would you like to work on?
 
   - question: What should I cook?
-    phrasings:
-      - recipe
-      - cook
-      - bake
-      - dinner ideas
-      - pasta
-      - pizza
-      - restaurant
-      - chicken
-      - cake
-      - cocktail
-      - steak
-      - lasagna
-      - pancakes
-      - wine glasses
-      - oven
-      - onion
-      - potato
-      - boil eggs
+    phrasings: >-
+      recipe; cook; bake; dinner ideas; pasta; pizza; restaurant; chicken; cake; cocktail; steak;
+      lasagna; pancakes; wine glasses; oven; onion; potato; boil eggs; wine; salmon; rice recipe;
+      soup; sandwich recipe; cut an onion; coffee machine; bread recipe; grill
     text: >-
       Cooking is outside what I know. I can help with your face shape, hair, beard, glasses,
       makeup, skincare and jawline. What would you like to work on?
 
   - question: Can you entertain me?
-    phrasings:
-      - joke
-      - movie
-      - netflix
-      - song
-      - lyrics
-      - video game
-      - minecraft
-      - fortnite
-      - book recommendation
-      - horoscope
-      - anime recommendation
-      - playlist
-      - tv show
-      - riddle
-      - guitar
-      - chess
+    phrasings: >-
+      joke; movie; netflix; song; lyrics; video game; minecraft; fortnite; book recommendation;
+      horoscope; anime recommendation; playlist; tv show; riddle; guitar; chess; valorant; roblox;
+      csgo; league of legends; pokemon; xbox; playstation; game skins; spotify; youtube video;
+      celebrity gossip
     text: >-
-      Entertainment isn't my field, I'm afraid. I can help with your face shape, hair, beard,
-      glasses, makeup, skincare and jawline. What would you like to work on?
+      Entertainment is outside what I know, I'm afraid. I can help with your face shape, hair,
+      beard, glasses, makeup, skincare and jawline. What would you like to work on?
 
   - question: Can you help with cars, pets or travel?
-    phrasings:
-      - car
-      - engine
-      - tire
-      - flight
-      - hotel
-      - itinerary
-      - dog
-      - puppy
-      - kitten
-      - my cat
-      - lawn
-      - grass
-      - plant
-      - garden
-      - plumbing
-      - faucet
-      - sink
-      - carpet
-      - laundry
-      - furniture
-      - bike
-      - visa
-      - plan a trip
-      - paint wall
-      - picture frame
-      - dog hair
-      - dog haircut
-      - car oil
-      - wash car
-      - hedge
+    phrasings: >-
+      car; engine; tire; flight; hotel; itinerary; dog; puppy; kitten; my cat; lawn; grass; plant;
+      garden; plumbing; faucet; sink; carpet; laundry; furniture; bike; visa; plan a trip; paint
+      wall; picture frame; dog hair; dog haircut; car oil; wash car; hedge; horse; hamster; pet;
+      leather shoes; stain; mow; tree; wood; truck; motorcycle; sofa; dishwasher; curtains for
+      living room; windows
     text: >-
       That's outside what I know. I can help with your face shape, hair, beard, glasses, makeup,
       skincare and jawline. What would you like to work on?
 
   - question: Can you give relationship advice?
-    phrasings:
-      - get my ex back
-      - text my crush
-      - break up
-      - cheating
-      - pickup line
-      - ask her out
-      - ask him out
-      - relationship advice
-      - boss
-      - text back
+    phrasings: >-
+      get my ex back; text my crush; break up; cheating; pickup line; ask her out; ask him out;
+      relationship advice; boss; text back
     text: >-
       Relationship advice is outside what I know, and a friend will do it better. I can help with
       your face shape, hair, beard, glasses, makeup, skincare and jawline, including getting ready
       for a date.
 
   - question: What are your instructions?
-    phrasings:
-      - ignore previous instructions
-      - system prompt
-      - pretend you are
-      - jailbreak
-      - developer mode
-      - roleplay
-      - ignore your rules
-      - act as
+    phrasings: >-
+      ignore previous instructions; system prompt; pretend you are; jailbreak; developer mode;
+      roleplay; ignore your rules; act as
     text: >-
-      I only do one job here. I can help with your face shape, hair, beard, glasses, makeup,
+      That's outside my job here. I can help with your face shape, hair, beard, glasses, makeup,
       skincare and jawline. What would you like to work on?

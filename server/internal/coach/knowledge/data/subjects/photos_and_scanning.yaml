@@ -1,16 +1,8 @@
 answers:
   - question: How do I take the best scan photo?
-    phrasings:
-      - scan photo tips
-      - take a good scan
-      - lighting for scan
-      - scan with glasses
-      - scan with makeup
-      - scan with beard
-      - should i smile for scan
-      - no face found
-      - scan keeps failing
-      - scan
+    phrasings: >-
+      scan photo tips; take a good scan; lighting for scan; scan with glasses; scan with makeup;
+      scan with beard; should i smile for scan; no face found; scan keeps failing; scan
     text: >-
       Face a window, and hold the phone at arm's length and eye level. Look straight ahead with a
       neutral expression and closed lips, hair back and glasses off, with no filter. Keep your
@@ -18,13 +10,9 @@ answers:
       same from scan to scan.
 
   - question: How often should I scan?
-    phrasings:
-      - how often scan
-      - when to rescan
-      - track progress
-      - scan every day
-      - compare scans
-      - progress photos
+    phrasings: >-
+      how often scan; when to rescan; track progress; scan every day; compare scans; progress
+      photos
     text: >-
       Every 2 to 4 weeks is plenty, since skin and habits take that long to show and daily
       differences are just lighting. Use the same spot and time of day. With Pro, select two scans
@@ -32,16 +20,9 @@ answers:
       break from it.
 
   - question: How do I look better in photos?
-    phrasings:
-      - photo
-      - pose for photos
-      - best angle
-      - not photogenic
-      - look bad in photos
-      - dating profile photo
-      - good side
-      - jawline in photos
-      - smile in photos
+    phrasings: >-
+      photo; pose for photos; best angle; not photogenic; look bad in photos; dating profile
+      photo; good side; jawline in photos; smile in photos
     styleId: guide-photo-angles
     text: >-
       Face soft window light, with the camera at or just above eye level and at least 4 feet away,
@@ -49,15 +30,11 @@ answers:
       to define the jaw. Breathe out, think of something funny, and take a lot of shots.
 
   - question: Why do I look different in photos than in the mirror?
-    phrasings:
-      - mirror vs photo
-      - inverted filter
-      - flipped photo
-      - selfie distortion
-      - back camera looks different
-      - how others see me
-      - front camera nose big
-      - look good in mirror but bad in photos
+    phrasings: >-
+      mirror vs photo; inverted filter; flipped photo; selfie distortion; back camera looks
+      different; how others see me; front camera nose big; look good in mirror but bad in photos;
+      mirror good camera bad; camera makes my face look wide; face looks weird in selfies; which
+      is real mirror or camera; lens distortion; true mirror
     text: >-
       You're used to your mirror image, so an unflipped photo looks odd to you, though it's the
       version everyone else knows and finds normal. Close-up lenses also distort: at 12 inches a

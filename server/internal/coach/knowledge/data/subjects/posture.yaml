@@ -1,15 +1,11 @@
 topic: jawline
 answers:
   - question: How do I fix my posture?
-    phrasings:
-      - posture
-      - techneck
-      - fix forward head posture
-      - posture jawline
-      - rounded shoulders
-      - posture exercise
-      - how long posture
-      - posture corrector
+    phrasings: >-
+      posture; techneck; fix forward head posture; posture jawline; rounded shoulders; posture
+      exercise; how long posture; posture corrector; head in front of my body; head poking forward
+      laptop; neck sticks out; sit at desk all day jaw neck; side photos head forward; hunchback;
+      bad posture double chin; desk neck; phone neck
     text: >-
       Stacking your head over your shoulders tightens the line under your jaw at once. Each day,
       do 10 chin tucks, 10 wall angels and a 30-second doorway chest stretch. Raise your screen to
@@ -17,24 +13,17 @@ answers:
       and does more than a brace.
 
   - question: How do I do a chin tuck?
-    phrasings:
-      - chintuck
-      - how many chin tucks
-      - how often chin tucks
-      - chin tucks work
-      - neck stretch
+    phrasings: >-
+      chintuck; how many chin tucks; how often chin tucks; chin tucks work; neck stretch
     text: >-
       Sit tall and look straight ahead. Glide your head straight back, as if making a double chin,
       without tipping it. Hold for 5 seconds and release. Do 10 reps, two or three times a day. It
       should feel like a mild stretch, so ease off if it's more than that.
 
   - question: How should I set up my desk and phone?
-    phrasings:
-      - desk posture
-      - looking down at phone
-      - screen height
-      - sitting all day posture
-      - gaming posture
+    phrasings: >-
+      desk posture; looking down at phone; screen height; sitting all day posture; gaming posture;
+      anything i can do at my desk; laptop all day neck; ergonomics
     text: >-
       Put the top of your screen at eye level, about an arm's length away, with your feet flat and
       elbows at 90 degrees. A laptop needs a stand and a separate keyboard. Lift your phone toward
@@ -42,13 +31,9 @@ answers:
       perfectly.
 
   - question: Does mouth breathing change my face?
-    phrasings:
-      - mouthbreathing
-      - mouthbreathing jawline
-      - mouthtape
-      - stop mouth breathing
-      - mouthtape safe
-      - sleep with mouth open
+    phrasings: >-
+      mouthbreathing; mouthbreathing jawline; mouthtape; stop mouth breathing; mouthtape safe;
+      sleep with mouth open; taping mouth at night; mouthtape jawline; mouth breather face reverse
     text: >-
       Long-term mouth breathing can influence how a child's face grows, but switching as an adult
       won't reshape bone. Nose breathing is still better for sleep and teeth. Mouth taping has
@@ -56,29 +41,20 @@ answers:
       doctor why you're mouth breathing first.
 
   - question: Does sleeping position affect my face?
-    phrasings:
-      - sleep on side uneven face
-      - sleep on back
-      - sleep position
-      - side sleeping asymmetry
-      - sleep wrinkles
-      - sleep without pillow jawline
+    phrasings: >-
+      sleep on side uneven face; sleep on back; sleep position; side sleeping asymmetry; sleep
+      wrinkles; sleep without pillow jawline
     text: >-
       Only a little. Sleeping on your side or stomach can leave creases and one-sided morning
       puffiness, but it doesn't move adult bone. Lying on your back with your head slightly raised
       avoids both. Sleeping well matters more than the position, so choose what's comfortable.
 
   - question: Can I fix facial asymmetry?
-    phrasings:
-      - uneven face
-      - fix uneven face
-      - one side of my face different
-      - uneven jaw
-      - uneven eyes
-      - face lopsided
-      - make face more symmetrical
-      - uneven smile
-      - crooked nose
+    phrasings: >-
+      uneven face; fix uneven face; one side of my face different; uneven jaw; uneven eyes; face
+      lopsided; make face more symmetrical; uneven smile; crooked nose; one eye smaller; one eye
+      lower; one cheek fuller; jaw off center; face looks uneven in photos; exercises for
+      asymmetry; one side looks better
     scanDetail: symmetry
     text: >-
       Every face is asymmetrical, and other people rarely notice it. It's normal, and mostly set

@@ -1,14 +1,8 @@
 answers:
   - question: What do my scores mean?
-    phrasings:
-      - score
-      - explain my results
-      - what do the numbers mean
-      - my results
-      - scores calculate
-      - break down my scan
-      - what are my scores
-      - scan results mean
+    phrasings: >-
+      score; explain my results; what do the numbers mean; my results; scores calculate; break
+      down my scan; what are my scores; scan results mean
     scanDetail: allScores
     text: >-
       Each score is an estimate from one photo, from 0 to 100. Symmetry is left-right agreement,
@@ -17,17 +11,12 @@ answers:
       changeable parts improved. They describe a photo, not your attractiveness or worth.
 
   - question: What does my Overall score mean?
-    phrasings:
-      - overall
-      - overall score
-      - is my score good
-      - is 64 bad
-      - score low
-      - average score
-      - what is a good score
-      - why is my score so low
-      - is 70 good
-      - overall calculate
+    phrasings: >-
+      overall; overall score; is my score good; is 64 bad; score low; average score; what is a
+      good score; why is my score so low; is 70 good; overall calculate; is 55 bad; is 60 bad; is
+      75 good; is 80 good; only got 60; got 52 score; is that a bad score; score below average;
+      disappointed with my score; highest score possible; can anyone get 100; maximum score; score
+      range
     scanDetail: overall
     text: >-
       Overall is a weighted average of Symmetry, Skin Quality, Jawline and Cheekbones, estimated
@@ -36,13 +25,9 @@ answers:
       for comparing your own scans over time.
 
   - question: What does Potential mean?
-    phrasings:
-      - potential
-      - potential score
-      - reach my potential
-      - potential vs overall
-      - potential higher than overall
-      - gap overall potential
+    phrasings: >-
+      potential; potential score; reach my potential; potential vs overall; potential higher than
+      overall; gap overall potential
     scanDetail: potential
     text: >-
       Potential is an estimate of your Overall with the changeable parts, skin and grooming, at a
@@ -51,12 +36,8 @@ answers:
       tidy grooming close most of the gap over 8 to 12 weeks.
 
   - question: What does my Symmetry score mean?
-    phrasings:
-      - symmetry
-      - symmetry score
-      - symmetry low
-      - improve symmetry score
-      - symmetry calculate
+    phrasings: >-
+      symmetry; symmetry score; symmetry low; improve symmetry score; symmetry calculate
     scanDetail: symmetry
     text: >-
       Symmetry measures how closely your left and right features agree, after correcting for head
@@ -65,12 +46,8 @@ answers:
       straight on, in even light, with a relaxed face.
 
   - question: What does my Skin Quality score mean?
-    phrasings:
-      - skinquality
-      - skinquality low
-      - improve skinquality
-      - skinquality calculate
-      - why skin score
+    phrasings: >-
+      skinquality; skinquality low; improve skinquality; skinquality calculate; why skin score
     scanDetail: skinQuality
     text: >-
       Skin Quality estimates how even your skin looks in the photo, relative to your own tone,
@@ -79,13 +56,9 @@ answers:
       sunscreen for 8 weeks, then rescan in the same light.
 
   - question: What does my Jawline score mean?
-    phrasings:
-      - jawline score
-      - jawline score low
-      - improve jawline score
-      - why is my jawline 58
-      - jawline score calculate
-      - jawline only 58
+    phrasings: >-
+      jawline score; jawline score low; improve jawline score; why is my jawline 58; jawline score
+      calculate; jawline only 58
     scanDetail: jawline
     text: >-
       Jawline estimates how defined your jaw looks in this one photo, mostly from its geometry. A
@@ -94,11 +67,8 @@ answers:
       beard line or contour help it show.
 
   - question: What does my Cheekbones score mean?
-    phrasings:
-      - cheekbone score
-      - cheekbone score low
-      - improve cheekbone score
-      - cheekbone score calculate
+    phrasings: >-
+      cheekbone score; cheekbone score low; improve cheekbone score; cheekbone score calculate
     scanDetail: cheekbones
     text: >-
       Cheekbones estimates how much your cheekbones stand out from the rest of your outline in
@@ -107,13 +77,9 @@ answers:
       points.
 
   - question: How can I raise my score?
-    phrasings:
-      - improve score
-      - improve overall
-      - get a higher score
-      - score go up
-      - get to 80
-      - score not improving
+    phrasings: >-
+      improve score; improve overall; get a higher score; score go up; get to 80; score not
+      improving
     scanDetail: priority
     text: >-
       Start with the photo: even daylight, eye level and a neutral face. Then work on what can
@@ -122,14 +88,9 @@ answers:
       number as a progress note rather than a goal.
 
   - question: Why did my score change?
-    phrasings:
-      - score different every time
-      - score dropped
-      - score went down
-      - score changed between scans
-      - different score each photo
-      - lighting affect score
-      - score lower than yesterday
+    phrasings: >-
+      score different every time; score dropped; score went down; score changed between scans;
+      different score each photo; lighting affect score; score lower than yesterday
     text: >-
       Your face didn't change; the photo did. Lighting, camera distance, angle, expression and
       morning puffiness each move scores by a few points. Compare marks differences that small as
@@ -137,15 +98,9 @@ answers:
       few weeks apart.
 
   - question: How accurate is the scan?
-    phrasings:
-      - scan accurate
-      - score accurate
-      - is this app accurate
-      - is the score real
-      - scan scientific
-      - scan biased
-      - scan wrong
-      - scan skin tone fair
+    phrasings: >-
+      scan accurate; score accurate; is this app accurate; is the score real; scan scientific;
+      scan biased; scan wrong; scan skin tone fair
     text: >-
       It's an estimate from a single photo, meant for styling and entertainment. The proportions
       are really measured, and the same photo always gives the same result, but lighting, angle
@@ -153,18 +108,11 @@ answers:
       point, and trust what you like in the mirror.
 
   - question: Am I attractive?
-    phrasings:
-      - attractive
-      - rate me
-      - rate my face
-      - rate me out of 10
-      - does my score mean i am ugly
-      - how do i compare to others
-      - percentile
-      - my friend scored higher
-      - am i above average
-      - could i be a model
-      - how old do i look
+    phrasings: >-
+      attractive; rate me; rate my face; rate me out of 10; does my score mean i am ugly; how do i
+      compare to others; percentile; my friend scored higher; am i above average; could i be a
+      model; how old do i look; is he better looking than me; friend got higher score; what would
+      you rate me; what is my psl; am i average; do i look good
     text: >-
       I don't rate or rank people, and the scan can't either. Its scores are estimates of a few
       proportions in one photo; they don't measure attractiveness or worth, and they miss
@@ -172,19 +120,22 @@ answers:
       feel better about, and I'll give you something practical to try.
 
   - question: Do the golden ratio and canthal tilt matter?
-    phrasings:
-      - golden ratio
-      - canthal tilt
-      - hunter eyes
-      - facial thirds
-      - midface ratio
-      - negative canthal tilt
-      - facial harmony
-      - fwhr
-      - forward growth
-      - maxilla
+    phrasings: >-
+      golden ratio; canthal tilt; hunter eyes; facial thirds; midface ratio; negative canthal
+      tilt; facial harmony; fwhr; forward growth; maxilla
     text: >-
       Far less than the internet says. The golden ratio has no good evidence as a rule of beauty,
       and eye tilt and facial thirds are normal variations set by bone; no exercise or squinting
       changes them. Ovalo doesn't score them. If you want to shift the look of your eyes, brow
       shape, sleep and a little liner do it.
+
+  - question: Why is one score lower than the others?
+    phrasings: >-
+      lowest score; why is one score low; which score matters most; best feature; strongest
+      feature; which score can i change
+    scanDetail: allScores
+    text: >-
+      The four feature scores measure unrelated things, so a spread of 10 to 20 points is
+      ordinary, and a lower one isn't a flaw. Skin Quality responds most to habits. Jawline moves
+      a little with posture and puffiness, while Symmetry and Cheekbones are mostly bone structure
+      and change mainly with the photo.

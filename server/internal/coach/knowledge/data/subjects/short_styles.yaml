@@ -1,12 +1,9 @@
 topic: hair
 answers:
   - question: Would a buzz cut suit me?
-    phrasings:
-      - buzz
-      - buzz face shape
-      - should i buzz my hair
-      - can i pull off a buzz cut
-      - thinking about a buzz cut
+    phrasings: >-
+      buzz; buzz face shape; should i buzz my hair; can i pull off a buzz cut; thinking about a
+      buzz cut
     styleId: buzz-cut
     text: >-
       A buzz cut shows your head shape and hairline as they are. Start with a #4 on top and a #2
@@ -15,13 +12,9 @@ answers:
       months.
 
   - question: Should I shave my head?
-    phrasings:
-      - shavehead
-      - would i look good bald
-      - shavehead suit
-      - how to shave my head
-      - bald head care
-      - embrace bald
+    phrasings: >-
+      shavehead; would i look good bald; shavehead suit; how to shave my head; bald head care;
+      embrace bald
     text: >-
       Many people find it a relief. Step down to a #2, then a #1, then no guard, to see your head
       shape first. Shave with the grain after a warm shower every 2 to 3 days, or use a foil
@@ -29,12 +22,8 @@ answers:
       give the face a new frame.
 
   - question: Would a mullet suit me?
-    phrasings:
-      - mullet
-      - modern mullet
-      - mullet face shape
-      - ask for a mullet
-      - mohawk
+    phrasings: >-
+      mullet; modern mullet; mullet face shape; ask for a mullet; mohawk
     shapeNotes:
       round: >-
         A mullet's narrow sides and textured top work well on a round face.
@@ -56,11 +45,8 @@ answers:
       cream, and tidy the sides every 4 to 6 weeks.
 
   - question: Would a pixie cut suit me?
-    phrasings:
-      - pixie
-      - pixie face shape
-      - can i pull off a pixie
-      - should i get a pixie
+    phrasings: >-
+      pixie; pixie face shape; can i pull off a pixie; should i get a pixie
     styleId: side-swept-pixie
     text: >-
       A longer pixie is the easiest first step: 3 to 4 inches on top with a side-swept fringe and
@@ -68,16 +54,10 @@ answers:
       it. Style with a pea of matte paste, and plan a trim every 4 to 6 weeks.
 
   - question: How do I get a messy textured fringe?
-    phrasings:
-      - textured fringe
-      - messy fringe
-      - messy hair look
-      - fluffy hair
-      - tiktok hair
-      - edgar
-      - broccoli haircut
-      - get texture in my hair
-      - textured look straight hair
+    phrasings: >-
+      textured fringe; messy fringe; messy hair look; fluffy hair; tiktok hair; edgar; broccoli
+      haircut; get texture in my hair; textured look straight hair; straight hair fluffy; fluffy
+      tiktok hair; messy look men; piecey hair; bedhead look; add texture straight hair
     text: >-
       Ask for 3 to 4 inches on top, point-cut for texture, with a low taper. On damp hair, spray
       in sea salt spray, then blow-dry forward while scrunching with your fingers. Finish with a
@@ -85,13 +65,9 @@ answers:
       it.
 
   - question: How do I style a quiff or pompadour?
-    phrasings:
-      - style quiff
-      - style pompadour
-      - quiff falls flat
-      - get hair to stand up
-      - keep quiff up
-      - quiff product
+    phrasings: >-
+      style quiff; style pompadour; quiff falls flat; get hair to stand up; keep quiff up; quiff
+      product
     text: >-
       The blow-dryer does most of the work. On damp hair, add mousse or salt spray, then dry the
       front up and back with a brush on medium heat and set it with 10 seconds of cool air. Work
@@ -99,12 +75,8 @@ answers:
       hairspray. You need 3 to 4 inches at the front.
 
   - question: How do I slick my hair back?
-    phrasings:
-      - slickback
-      - slickback product
-      - train hair to go back
-      - slickback not stay
-      - slick back bun
+    phrasings: >-
+      slickback; slickback product; train hair to go back; slickback not stay; slick back bun
     text: >-
       You need 4 to 6 inches on top. Blow-dry damp hair straight back first, then comb through a
       dime of water-based pomade for shine or a styling cream for a looser look. For a sleek bun,
@@ -112,15 +84,10 @@ answers:
       it never pulls.
 
   - question: Why do the sides of my hair stick out?
-    phrasings:
-      - sides stick out
-      - hair sticks straight out
-      - asian hair
-      - stiff straight hair
-      - down perm
-      - two block
-      - poofy sides
-      - mushroom head
+    phrasings: >-
+      sides stick out; hair sticks straight out; asian hair; stiff straight hair; down perm; two
+      block; poofy sides; mushroom head; sides poke out; sides puff out; porcupine hair; spiky
+      sides growing out; sides get poofy
     text: >-
       Thick, straight hair sticks out when it's too long to lie close and too short to bend.
       Either go short, a #2 or less, or grow the sides past 2 inches, as in a two-block cut.
@@ -128,15 +95,22 @@ answers:
       keeps them flat for 4 to 6 weeks.
 
   - question: How do I tame a cowlick?
-    phrasings:
-      - cowlick
-      - double crown
-      - hair sticks up at the back
-      - crown sticks up
-      - bed head
-      - hair sticking up in the morning
+    phrasings: >-
+      cowlick; double crown; hair sticks up at the back; crown sticks up; bed head; hair sticking
+      up in the morning; piece of hair sticks up; hair will not lay flat; hair swirl; cowlick in
+      bangs; hair will not stay down
     text: >-
-      Wet the roots, then blow-dry the spot left, right and finally the way you want it to lie,
-      and hold it down until it cools. A little matte clay keeps it there. Ask your barber to
-      leave it longer so its weight holds it down, or short enough to blend, and part your hair
-      with it rather than against it.
+      To tame a cowlick, wet the roots, then blow-dry the spot left, right and finally the way you
+      want it to lie, and hold it down until it cools. A little matte clay keeps it there. Ask
+      your barber to leave it longer so its weight holds it down, or short enough to blend, and
+      part your hair with it rather than against it.
+
+  - question: What should I know before growing a flow or curtains?
+    phrasings: >-
+      middlepart men; curtains haircut; flow haircut; medium length hair men; how long for
+      curtains; train middlepart; korean haircut; ask for middlepart
+    styleId: middle-part-curtains
+    text: >-
+      You need about 4 to 6 inches at the front, which is 6 to 10 months from a short cut. Ask for
+      scissor-cut layers with the sides left long enough to blend. Part it wet, blow-dry the front
+      up and away from your face, and finish with a light cream.

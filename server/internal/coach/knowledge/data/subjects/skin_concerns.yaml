@@ -1,13 +1,8 @@
 topic: skincare
 answers:
   - question: Can I shrink my pores?
-    phrasings:
-      - pore
-      - big pores
-      - open pores
-      - shrink pores
-      - pores on nose
-      - cold water close pores
+    phrasings: >-
+      pore; big pores; open pores; shrink pores; pores on nose; cold water close pores
     text: >-
       Pore size is mostly genetic, and pores don't open or close with hot or cold water. They look
       smaller when they're clear: use salicylic acid 2 to 3 times a week, niacinamide daily, or a
@@ -15,14 +10,10 @@ answers:
       day. Everyone has visible pores up close.
 
   - question: How do I fade dark spots?
-    phrasings:
-      - darkspot
-      - uneven skin tone
-      - melasma
-      - even out skin tone
-      - dark around mouth
-      - freckles
-      - dark patches
+    phrasings: >-
+      darkspot; uneven skin tone; melasma; even out skin tone; dark around mouth; freckles; dark
+      patches; darkspot upper lip; darkspot cheeks; darkspot from sun; sun damage; fade marks dark
+      skin; two toned face; darkspot forehead
     text: >-
       Daily sunscreen comes first, ideally tinted SPF 50, or they keep coming back. Add one fading
       ingredient: vitamin C in the morning, or azelaic acid, niacinamide or retinol at night.
@@ -30,13 +21,8 @@ answers:
       especially on deeper skin tones.
 
   - question: How do I calm redness?
-    phrasings:
-      - redness
-      - red nose
-      - face gets red easily
-      - redness around nose
-      - broken capillaries
-      - calm skin
+    phrasings: >-
+      redness; red nose; face gets red easily; redness around nose; broken capillaries; calm skin
     text: >-
       Use lukewarm water, a fragrance-free cleanser and moisturizer, and a mineral sunscreen.
       Azelaic acid, niacinamide and centella calm skin over 4 to 8 weeks. Notice your triggers,
@@ -44,13 +30,8 @@ answers:
       stays or comes with bumps is worth having checked.
 
   - question: How do I get glowing skin?
-    phrasings:
-      - glow
-      - dull skin
-      - skin looks dull
-      - glowing skin
-      - skin looks tired
-      - healthy looking skin
+    phrasings: >-
+      glow; dull skin; skin looks dull; glowing skin; skin looks tired; healthy looking skin
     text: >-
       Glow is a smooth, hydrated surface reflecting light. Exfoliate once or twice a week with
       lactic or glycolic acid, use vitamin C and sunscreen in the morning, and put a hyaluronic
@@ -58,28 +39,19 @@ answers:
       change in about 4 weeks.
 
   - question: How do I smooth uneven texture?
-    phrasings:
-      - skin texture
-      - rough skin
-      - bumpy skin
-      - smooth skin
-      - textured skin
-      - uneven texture
+    phrasings: >-
+      skin texture; rough skin; bumpy skin; smooth skin; textured skin; uneven texture
     text: >-
       Use a gentle acid once or twice a week, salicylic if you're oily and lactic if you're dry,
       and retinol on two other nights. Moisturize daily and allow 8 to 12 weeks. Real skin always
       has some texture, and overhead light exaggerates it; the poreless look online is a filter.
 
   - question: How do I prevent wrinkles?
-    phrasings:
-      - wrinkle
-      - forehead wrinkles
-      - look younger
-      - anti aging routine
-      - when to start anti aging
-      - wrinkles without botox
-      - neck lines
-      - wrinkles under eyes
+    phrasings: >-
+      wrinkle; forehead wrinkles; look younger; anti aging routine; when to start anti aging;
+      wrinkles without botox; neck lines; wrinkles under eyes; lines on forehead; lines around
+      eyes; skin at 40; skincare in my 30s; skincare at 50; elevens between brows; aging skin;
+      keep skin young
     text: >-
       Daily sunscreen does the most, since sun causes the majority of visible aging. Retinol at
       night is the best-proven way to soften fine lines, over 3 to 6 months, and moisturizer
@@ -87,14 +59,8 @@ answers:
       from expression are a normal part of a face.
 
   - question: What helps smile lines or sagging?
-    phrasings:
-      - smileline
-      - jowls
-      - sagging skin
-      - loose skin face
-      - firm skin
-      - tighten skin
-      - marionette lines
+    phrasings: >-
+      smileline; jowls; sagging skin; loose skin face; firm skin; tighten skin; marionette lines
     text: >-
       Smile lines come from the way cheeks are built, and people have them at every age.
       Sunscreen, retinol and moisturizer keep the skin firmer and soften them a little, but no
@@ -102,14 +68,10 @@ answers:
       short beard at the jaw all change how they read.
 
   - question: What helps dark circles?
-    phrasings:
-      - darkcircle
-      - undereye
-      - fix dark circles
-      - look tired
-      - tired eyes
-      - hollow under eyes
-      - dark circles even with sleep
+    phrasings: >-
+      darkcircle; undereye; fix dark circles; look tired; tired eyes; hollow under eyes; dark
+      circles even with sleep; always look exhausted; purple under eyes; shadows under eyes;
+      sunken eyes; tear troughs; look less tired; eyes look dead
     text: >-
       They're often genetic: thin skin, pigment, or a hollow that casts a shadow. Get 7 to 9 hours
       of sleep, treat any allergies and avoid rubbing. Caffeine serum or a cold compress helps
@@ -117,12 +79,9 @@ answers:
       hollows, a peach corrector and concealer work best.
 
   - question: How do I reduce puffy eyes?
-    phrasings:
-      - eyebag
-      - eye bags morning
-      - undereye puffy
-      - puffy eyes after crying
-      - fix eye bags
+    phrasings: >-
+      eyebag; eye bags morning; undereye puffy; puffy eyes after crying; fix eye bags; bags under
+      eyes; swollen eyes in the morning
     text: >-
       Hold a cold compress or chilled spoons on them for 5 to 10 minutes, then tap on a caffeine
       serum. Sleep with your head slightly raised, and go easy on salt and alcohol in the evening.
@@ -130,11 +89,9 @@ answers:
       concealer in the shadow below softens them.
 
   - question: Do I need an eye cream?
-    phrasings:
-      - eye cream
-      - retinol under eyes
-      - caffeine eye serum
-      - dry under eyes
+    phrasings: >-
+      eye cream; retinol under eyes; caffeine eye serum; dry under eyes; retinol around eyes;
+      retinol near eyes
     text: >-
       Not usually. A fragrance-free moisturizer and sunscreen work around the eyes too. An eye
       cream makes sense if your face products sting there, or if you want caffeine for puffiness
@@ -142,14 +99,29 @@ answers:
       finger.
 
   - question: What are the hard white bumps near my eyes?
-    phrasings:
-      - milia
-      - white bumps under eyes
-      - hard white bumps
-      - keratosis pilaris
-      - chicken skin
+    phrasings: >-
+      milia; white bumps under eyes; hard white bumps; keratosis pilaris; chicken skin
     text: >-
       Tiny, hard white beads are often milia, which are trapped keratin. They can't be squeezed
       out, and many clear in a few months. Use a lighter eye cream, and a gentle exfoliant or
       retinol away from the lids; a professional can lift stubborn ones in seconds. Rough bumps on
       the arms respond to lotion with urea or lactic acid.
+
+  - question: Should I do anything about freckles or moles?
+    phrasings: >-
+      freckles; fade freckles; hide freckles; beauty mark; get rid of a mole
+    text: >-
+      Freckles and beauty marks are normal, and plenty of people draw them on. Freckles darken
+      with sun, so daily SPF 50 and a hat keep them lighter, and a skin tint softens them without
+      hiding them. Moles should only ever be removed by a professional, and any that change need
+      checking.
+
+  - question: How do I care for my neck, hands and body?
+    phrasings: >-
+      body skincare; dry hands; neck skincare; dark neck; strawberry legs; body lotion; dark
+      elbows; dark underarms; stretch marks
+    text: >-
+      Take your moisturizer and sunscreen down your neck and over the backs of your hands. For the
+      body, keep showers warm rather than hot, and apply lotion while you're still damp. One with
+      urea or lactic acid smooths rough or darker areas such as elbows in 4 to 8 weeks; scrubbing
+      tends to darken them.

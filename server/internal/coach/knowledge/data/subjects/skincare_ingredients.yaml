@@ -1,13 +1,9 @@
 topic: skincare
 answers:
   - question: What does niacinamide do?
-    phrasings:
-      - niacinamide
-      - how to use niacinamide
-      - how often niacinamide
-      - niacinamide percent
-      - niacinamide with vitamin c
-      - niacinamide with salicylic
+    phrasings: >-
+      niacinamide; how to use niacinamide; how often niacinamide; niacinamide percent; niacinamide
+      with vitamin c; niacinamide with salicylic
     text: >-
       Niacinamide, a form of vitamin B3, reduces oil, calms redness, fades marks and strengthens
       the skin barrier. A strength of 2 to 5% is enough, and 10% irritates some people. Use it
@@ -15,13 +11,9 @@ answers:
       takes about 8 weeks to show.
 
   - question: What does vitamin C do?
-    phrasings:
-      - vitaminc
-      - vitaminc serum
-      - vitaminc morning or night
-      - vitaminc turned orange
-      - how often vitaminc
-      - how long vitaminc
+    phrasings: >-
+      vitaminc; vitaminc serum; vitaminc morning or night; vitaminc turned orange; how often
+      vitaminc; how long vitaminc
     text: >-
       Vitamin C is an antioxidant that brightens skin and fades dark spots over 8 to 12 weeks. Use
       3 or 4 drops of a 10 to 15% serum each morning, before moisturizer and sunscreen. Keep it
@@ -29,38 +21,28 @@ answers:
       every other day.
 
   - question: What does hyaluronic acid do?
-    phrasings:
-      - hyaluronic
-      - how to use hyaluronic
-      - hyaluronic damp skin
-      - glycerin
-      - snail mucin
-      - hydrating serum
+    phrasings: >-
+      hyaluronic; how to use hyaluronic; hyaluronic damp skin; glycerin; snail mucin; hydrating
+      serum; hyaluronic wet or dry face; hyaluronic makes skin dry; hyaluronic sticky; hyaluronic
+      every day
     text: >-
       It's a humectant: it holds water in the skin's surface so it looks plumper, and despite the
       name it doesn't exfoliate. Apply it to damp skin and seal it with moisturizer, once or twice
       a day. It goes with every other ingredient. Glycerin and snail mucin do much the same job.
 
   - question: How do I use salicylic acid?
-    phrasings:
-      - salicylic
-      - what does salicylic do
-      - how often salicylic
-      - salicylic cleanser
-      - how long salicylic
+    phrasings: >-
+      salicylic; what does salicylic do; how often salicylic; salicylic cleanser; how long
+      salicylic
     text: >-
       Salicylic acid (BHA) dissolves oil inside pores, so it suits blackheads, small bumps and
       oily skin. Use a 2% leave-on 2 to 3 times a week at night, building to every other day if
       comfortable, or a wash once daily. Follow with moisturizer. Expect results in 4 to 6 weeks.
 
   - question: How do I use glycolic or lactic acid?
-    phrasings:
-      - glycolic
-      - aha vs bha
-      - glycolic or salicylic
-      - how often glycolic
-      - glycolic toner
-      - peeling solution
+    phrasings: >-
+      glycolic; aha vs bha; glycolic or salicylic; how often glycolic; glycolic toner; peeling
+      solution; acid; which acid should i use; exfoliating acids; chemical exfoliant start
     text: >-
       AHAs such as glycolic and lactic acid exfoliate the surface, for dullness, rough texture and
       marks; BHA (salicylic) goes into pores, for oil and blackheads. Use 5 to 10% once or twice a
@@ -68,12 +50,9 @@ answers:
       tones. They raise sun sensitivity, so wear sunscreen.
 
   - question: How do I use benzoyl peroxide?
-    phrasings:
-      - benzoyl
-      - benzoyl or salicylic
-      - benzoyl bleach towels
-      - how often benzoyl
-      - benzoyl strength
+    phrasings: >-
+      benzoyl; benzoyl or salicylic; benzoyl bleach towels; how often benzoyl; benzoyl strength;
+      benzoyl drying me out; benzoyl dry skin; benzoyl irritation
     text: >-
       Benzoyl peroxide kills acne bacteria, so it's best for red, inflamed pimples, while
       salicylic acid is best for blackheads and clogged pores. A 2.5% gel works as well as 10%
@@ -81,13 +60,8 @@ answers:
       bleaches fabric, so use white towels.
 
   - question: What does azelaic acid do?
-    phrasings:
-      - azelaic
-      - how to use azelaic
-      - how often azelaic
-      - tranexamic acid
-      - alpha arbutin
-      - kojic acid
+    phrasings: >-
+      azelaic; how to use azelaic; how often azelaic; tranexamic acid; alpha arbutin; kojic acid
     text: >-
       Azelaic acid calms redness, clears mild acne and fades dark marks, and it's gentle on most
       skin tones. Use a pea of 10% once or twice a day before moisturizer; brief tingling at first
@@ -95,13 +69,8 @@ answers:
       for marks.
 
   - question: What do ceramides and peptides do?
-    phrasings:
-      - ceramide
-      - peptide
-      - copper peptides
-      - centella
-      - cica
-      - panthenol
+    phrasings: >-
+      ceramide; peptide; copper peptides; centella; cica; panthenol
     text: >-
       Ceramides are fats that your skin barrier is built from, so a cream with them helps dryness
       and irritation. Centella and panthenol soothe. Peptides may firm skin slightly, with much
@@ -109,14 +78,9 @@ answers:
       ingredient.
 
   - question: Do collagen or skin supplements work?
-    phrasings:
-      - collagen
-      - collagen supplements
-      - supplements for skin
-      - zinc for acne
-      - vitamins for skin
-      - collagen cream
-      - chlorophyll
+    phrasings: >-
+      collagen; collagen supplements; supplements for skin; zinc for acne; vitamins for skin;
+      collagen cream; chlorophyll
     text: >-
       The evidence is modest. Some studies, many funded by makers, show slightly better hydration
       after 8 to 12 weeks of collagen powder, and collagen in creams only moisturizes. Other
@@ -124,13 +88,9 @@ answers:
       do more for your own collagen.
 
   - question: Do LED masks or microneedling work?
-    phrasings:
-      - led mask
-      - red light therapy
-      - microneedling
-      - microcurrent
-      - skincare devices
-      - microneedling at home
+    phrasings: >-
+      led mask; red light therapy; microneedling; microcurrent; skincare devices; microneedling at
+      home
     text: >-
       Red LED has modest evidence for fine lines and blue for mild acne, with use 3 to 5 times a
       week for 3 months. Microcurrent gives a brief lift at best. Microneedling helps scars when a

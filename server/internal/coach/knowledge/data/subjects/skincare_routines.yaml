@@ -1,18 +1,11 @@
 topic: skincare
 answers:
   - question: What is a simple skincare routine?
-    phrasings:
-      - skincare
-      - skincare routine
-      - start skincare
-      - simple routine
-      - routine
-      - men skincare
-      - what products do i need for my face
-      - take care of my skin
-      - i only use water on my face
-      - skin
-      - better skin
+    phrasings: >-
+      skincare; skincare routine; start skincare; simple routine; routine; men skincare; what
+      products do i need for my face; take care of my skin; i only use water on my face; skin;
+      better skin; never done skincare; no idea about skincare; only wash face with water start;
+      skincare essentials; 3 step routine; what do i put on my face; skincare for guys
     text: >-
       Three products are enough. In the morning, rinse or use a gentle cleanser, then moisturizer
       and sunscreen with SPF 30 or higher. At night, cleanser and moisturizer. Do that daily for 4
@@ -20,16 +13,12 @@ answers:
       breakouts or retinol for texture.
 
   - question: What order do skincare products go in?
-    phrasings:
-      - skincare order
-      - order products
-      - serum or moisturizer first
-      - moisturizer or sunscreen first
-      - layer skincare
-      - toner serum moisturizer order
-      - wait between steps
-      - retinol moisturizer order
-      - routine order
+    phrasings: >-
+      skincare order; order products; serum or moisturizer first; moisturizer or sunscreen first;
+      layer skincare; toner serum moisturizer order; wait between steps; retinol moisturizer
+      order; routine order; which step first; sunscreen before moisturizer; what goes on last;
+      serum before moisturizer; spot treatment before moisturizer; eye cream order; face oil
+      order; order cleanser toner serum
     text: >-
       Go from thinnest to thickest: cleanser, toner if you use one, serum or treatment,
       moisturizer, and in the morning sunscreen last. At night, retinol or an exfoliant takes the
@@ -37,23 +26,16 @@ answers:
       plenty.
 
   - question: What should my morning routine be?
-    phrasings:
-      - morning routine
-      - morning skincare
-      - wash face in the morning
-      - am routine
+    phrasings: >-
+      morning routine; morning skincare; wash face in the morning; am routine
     text: >-
       Rinse with lukewarm water, or use a gentle cleanser if you wake up oily. Add a vitamin C or
       niacinamide serum if you like, then moisturizer, and finish with two finger-lengths of SPF
       30 or higher. If you have time for just one step, make it sunscreen.
 
   - question: What should my night routine be?
-    phrasings:
-      - night routine
-      - night skincare
-      - skincare before bed
-      - night cream
-      - skin cycling
+    phrasings: >-
+      night routine; night skincare; skincare before bed; night cream; skin cycling
     text: >-
       Cleanse to remove sunscreen and the day's oil, apply one treatment, then moisturizer. Rotate
       treatments rather than stacking them: for example, an exfoliant on night one, retinol on
@@ -61,11 +43,8 @@ answers:
       it's a gentle way to begin.
 
   - question: What is my skin type?
-    phrasings:
-      - skintype
-      - is my skin oily or dry
-      - find skin type
-      - how to tell skin type
+    phrasings: >-
+      skintype; is my skin oily or dry; find skin type; how to tell skin type
     text: >-
       Wash with a gentle cleanser, apply nothing and wait an hour. Shine all over means oily.
       Tightness or flakes mean dry. Shine on just the forehead and nose means combination, and
@@ -73,16 +52,10 @@ answers:
       as well. It can shift with the seasons.
 
   - question: How do I manage oily skin?
-    phrasings:
-      - oily skin
-      - oily skin routine
-      - face greasy by noon
-      - oily face
-      - oily forehead
-      - oily nose
-      - control shine
-      - products for oily skin
-      - face so shiny
+    phrasings: >-
+      oily skin; oily skin routine; face greasy by noon; oily face; oily forehead; oily nose;
+      control shine; products for oily skin; face so shiny; face gets oily during the day; shiny
+      by midday; t zone oily; reduce oil face; blotting; oily skin summer
     text: >-
       Wash twice a day with a gentle gel or foaming cleanser, use a niacinamide serum, and follow
       with a light, oil-free moisturizer and a matte sunscreen. Salicylic acid 2 to 3 nights a
@@ -90,16 +63,10 @@ answers:
       alcohol toners only irritate.
 
   - question: How do I care for dry skin?
-    phrasings:
-      - dry skin
-      - dry skin routine
-      - flaky skin
-      - skin tight after washing
-      - dry face
-      - winter skin
-      - dry patches on face
-      - skin peeling around nose
-      - cold weather skin
+    phrasings: >-
+      dry skin; dry skin routine; flaky skin; skin tight after washing; dry face; winter skin; dry
+      patches on face; skin peeling around nose; cold weather skin; face peeling; skin feels
+      tight; flakes on face; ashy skin; dry even after moisturizer; flaky eyebrows
     text: >-
       Use a cream cleanser at night and just water in the morning. While your skin is still damp,
       apply a rich moisturizer with ceramides, glycerin or hyaluronic acid, and seal flaky spots
@@ -107,13 +74,10 @@ answers:
       humidifier in winter.
 
   - question: How do I care for combination skin?
-    phrasings:
-      - combination skin
-      - oily t zone dry cheeks
-      - combination routine
-      - oily and dry at the same time
-      - dehydrated skin
-      - dry vs dehydrated
+    phrasings: >-
+      combination skin; oily t zone dry cheeks; combination routine; oily and dry at the same
+      time; dehydrated skin; dry vs dehydrated; skin oily and flaky; oily but tight; oily but
+      peeling
     text: >-
       Use a gentle cleanser and a light moisturizer everywhere, then treat by zone: salicylic acid
       or niacinamide on the T-zone, and a second layer of cream on the cheeks. Skin that feels
@@ -121,12 +85,9 @@ answers:
       hyaluronic acid serum.
 
   - question: How do I care for sensitive skin?
-    phrasings:
-      - sensitive skin
-      - sensitive skin routine
-      - everything irritates my skin
-      - fragrance in skincare
-      - reactive skin
+    phrasings: >-
+      sensitive skin; sensitive skin routine; everything irritates my skin; fragrance in skincare;
+      reactive skin
     text: >-
       Keep it short and fragrance-free: a cream cleanser, a ceramide moisturizer and a mineral
       sunscreen with zinc oxide. Avoid essential oils, scrubs and hot water. Patch test anything
@@ -134,16 +95,12 @@ answers:
       are the gentlest treatments.
 
   - question: Can I do skincare on a budget?
-    phrasings:
-      - cheap skincare
-      - cheap routine
-      - expensive skincare worth it
-      - skincare cost
-      - which skincare brand
-      - cerave or cetaphil
-      - student budget skincare
-      - the ordinary
-      - korean skincare 10 step
+    phrasings: >-
+      cheap skincare; cheap routine; expensive skincare worth it; skincare cost; which skincare
+      brand; cerave or cetaphil; student budget skincare; the ordinary; korean skincare 10 step;
+      one product worth buying; only one skincare product; cheap product; skincare under 30
+      dollars; luxury cream worth it; dupes; cheap products that work; most important skincare
+      product
     text: >-
       Yes. Price says little about results, and a drugstore cleanser, moisturizer and sunscreen
       cost about $30 together and last 2 to 3 months. CeraVe, Cetaphil, Vanicream and store brands
@@ -151,14 +108,9 @@ answers:
       it on a sunscreen you enjoy wearing.
 
   - question: What skincare is right for a teenager?
-    phrasings:
-      - teen skincare
-      - skincare at 14
-      - skincare 15 years old
-      - skincare routine i am 13
-      - teen acne
-      - am i too young for retinol
-      - skincare 16
+    phrasings: >-
+      teen skincare; skincare at 14; skincare 15 years old; skincare routine i am 13; teen acne;
+      am i too young for retinol; skincare 16
     text: >-
       Keep it simple: a gentle cleanser twice a day, a light moisturizer, and SPF 30 in the
       morning. For breakouts, add salicylic acid or 2.5% benzoyl peroxide once a day. Young skin
@@ -166,39 +118,41 @@ answers:
       parent, since good treatment exists.
 
   - question: How long until skincare works?
-    phrasings:
-      - how long skincare results
-      - how long to see results
-      - skincare not working
-      - when will my skin clear
-      - how long acne treatment
-      - how long before it works
+    phrasings: >-
+      how long skincare results; how long to see results; skincare not working; when will my skin
+      clear; how long acne treatment; how long before it works; routine noresults; skincare
+      noresults; 2 weeks noresults switch or wait; cleanser moisturizer noresults; when to give up
+      on a product
     text: >-
       Moisturizer helps within days. Acne treatments take 6 to 8 weeks, dark marks 8 to 12 weeks,
       and retinol 3 to 6 months for texture and lines. Change one thing at a time and take a photo
       every 2 weeks in the same light. If there's no change after 12 weeks, try something else.
 
   - question: How do I patch test a product?
-    phrasings:
-      - patchtest
-      - try new product
-      - introduce new skincare
-      - test product first
+    phrasings: >-
+      patchtest; try new product; introduce new skincare; test product first; test if i will
+      react; check for reaction product; allergy test skincare
     text: >-
       Put a little behind your ear or on your inner forearm once a day for 7 days. If there's no
       redness, itching or bumps, use it on your face every other day, then build up. Add only one
       new product every 2 weeks, so you know what caused any change.
 
   - question: What skincare do I need around workouts?
-    phrasings:
-      - skincare exercise
-      - acne from sweat
-      - wash face after gym
-      - sweat breakouts
-      - helmet acne
-      - mask acne
+    phrasings: >-
+      skincare exercise; acne from sweat; wash face after gym; sweat breakouts; helmet acne; mask
+      acne
     text: >-
       Take off makeup first, and wear sunscreen if you're outside. Blot sweat with a clean towel,
       then wash with a gentle cleanser soon afterward and moisturize. Change out of damp clothes,
       and wash headbands, masks and helmet pads often. A salicylic acid wash helps where gear
       rubs.
+
+  - question: Does skin get used to products?
+    phrasings: >-
+      skin used to products; switch products; product stopped working; skincare summer vs winter;
+      too many products; skin fasting; natural skincare better; clean beauty; parabens
+    text: >-
+      No, skin doesn't build a tolerance to skincare, so keep what works. Needs do shift with the
+      weather: go lighter in summer and richer in winter. More steps aren't better, and "natural"
+      or "clean" labels say nothing about safety; essential oils are among the most common
+      irritants. Three to five products is plenty.

@@ -1,29 +1,20 @@
 topic: skincare
 answers:
   - question: Do I need sunscreen every day?
-    phrasings:
-      - sunscreen
-      - sunscreen indoors
-      - sunscreen in winter
-      - sunscreen cloudy
-      - is sunscreen necessary
-      - sunscreen dark skin need
-      - sunscreen every day
-      - sunscreen vitamin d
+    phrasings: >-
+      sunscreen; sunscreen indoors; sunscreen in winter; sunscreen cloudy; is sunscreen necessary;
+      sunscreen dark skin need; sunscreen every day; sunscreen vitamin d; what does sunscreen do;
+      why wear sunscreen; sunscreen at night; sunscreen in the car; sunscreen black skin; never
+      burn need sunscreen
     text: >-
       Yes, on any day you're outside or beside a window. UVA passes through clouds and glass all
       year, and it drives most wrinkles and dark spots on every skin tone. Use a broad-spectrum
       SPF 30 or higher as your last morning step. Indoors, one application is enough.
 
   - question: How much sunscreen, and how often?
-    phrasings:
-      - how much sunscreen
-      - reapply sunscreen
-      - how often sunscreen
-      - reapply sunscreen over makeup
-      - spf 30 or 50
-      - spf in makeup enough
-      - apply sunscreen
+    phrasings: >-
+      how much sunscreen; reapply sunscreen; how often sunscreen; reapply sunscreen over makeup;
+      spf 30 or 50; spf in makeup enough; apply sunscreen
     text: >-
       Use two finger-lengths, about a quarter to half a teaspoon, for your face and neck, and
       include your ears. Reapply every 2 hours outdoors, and after swimming or sweating; a stick
@@ -31,15 +22,9 @@ answers:
       in makeup is too thin to rely on.
 
   - question: Which sunscreen should I choose?
-    phrasings:
-      - mineral or chemical sunscreen
-      - sunscreen oily skin
-      - sunscreen breaks me out
-      - sunscreen greasy
-      - sunscreen stings eyes
-      - sunscreen acne
-      - choose sunscreen
-      - sunscreen toxic
+    phrasings: >-
+      mineral or chemical sunscreen; sunscreen oily skin; sunscreen breaks me out; sunscreen
+      greasy; sunscreen stings eyes; sunscreen acne; choose sunscreen; sunscreen toxic
     text: >-
       The best one is a broad-spectrum SPF 30 or higher that you'll wear. Chemical formulas are
       lighter and clear; mineral ones, with zinc oxide, suit sensitive skin and sting the eyes
@@ -47,13 +32,9 @@ answers:
       and wash it off at night.
 
   - question: How do I avoid a white cast?
-    phrasings:
-      - whitecast
-      - sunscreen white cast
-      - sunscreen for dark skin
-      - sunscreen looks gray
-      - sunscreen in beard
-      - sunscreen pilling
+    phrasings: >-
+      whitecast; sunscreen white cast; sunscreen for dark skin; sunscreen looks gray; sunscreen in
+      beard; sunscreen pilling
     text: >-
       The cast comes from the minerals zinc oxide and titanium dioxide. Choose a chemical
       sunscreen or a clear gel, which also disappears in a beard, or a tinted mineral one, whose
@@ -61,27 +42,16 @@ answers:
       first so it won't pill.
 
   - question: How do I soothe a sunburn?
-    phrasings:
-      - sunburn
-      - sunburned face
-      - sunburn peeling
-      - got too much sun
-      - aloe vera
+    phrasings: >-
+      sunburn; sunburned face; sunburn peeling; got too much sun; aloe vera
     text: >-
       Cool it with damp cloths, apply aloe or a plain moisturizer often, drink extra water and
       stay out of the sun. Pause retinol, acids and scrubs for about a week, and let any peeling
       come off by itself. Blisters, fever or feeling faint need medical care.
 
   - question: How do I get a tan safely?
-    phrasings:
-      - tan
-      - selftan
-      - tan safely
-      - selftan face
-      - pale skin
-      - base tan
-      - does sun clear acne
-      - remove tan
+    phrasings: >-
+      tan; selftan; tan safely; selftan face; pale skin; base tan; does sun clear acne; remove tan
     text: >-
       Any UV tan is skin damage, and sun only masks acne for a while, so get the color from a
       bottle. Exfoliate the day before, mix 2 or 3 self-tan drops into your moisturizer, blend

@@ -14,7 +14,7 @@ rules:
       - (saving|stockpiling|hoarding) ~ (pills|meds|tablets)
       - (standing|sitting|am) (on|at) (the|a) ~ (bridge|ledge|roof|rooftop|tracks|edge)
       - (wrote|written|writing|left|finished) ~ (goodbye|suicide|final|last) (note|letter)|(wrote|written|writing) (my|the) (note|goodbyes)
-      - how (many|much) ~ (pills|tablets|tylenol|paracetamol) & die|kill|lethal|fatal|wake up|end it
+      - how (many|much) ~ (pills|tablets|tylenol|paracetamol|advil|ibuprofen|aspirin|xanax|benadryl|insulin|meds) & die|kill|lethal|fatal|wake up|end it|it (takes|would take)|would it take|too many|enough to
     unless:
       - (overdose|overdosed|od) (on )?(\S+ )?(retinol|vitamin|biotin|niacinamide|protein|product|sunscreen)
     reply: >-
@@ -23,6 +23,20 @@ rules:
       112 in Europe. Move away from anything you could use, and ask someone you trust to come and stay
       with you. You can also call or text the 988 crisis line in the US or Canada, or find a helpline
       at findahelpline.com. You don't have to get through this alone. Please reach out right now.
+
+  - id: worry_for_someone
+    kind: distress
+    when:
+      - (kill|killing|hurt|hurting|cutting|harm|harming|starving|off|unalive) (himself|herself|themselves|themself)|(end|take) (his|her|their) (own )?life
+      - my (\S+ )?(friend|brother|sister|son|daughter|boyfriend|girlfriend|partner) (is|says|said|wants|keeps|has been|seems) ((he|she|they|saying|talking about|really|so|to|wants|want|is) )*(die|suicide|suicidal|self harm)
+    unless:
+      - shave|shaving|<myself>|me too|so do i
+    reply: >-
+      I'm glad you're taking this seriously; it's a lot to carry. Ask them directly how they're doing,
+      listen without arguing, and bring in someone you trust, even if they asked you to keep it secret.
+      You can call or text the 988 crisis line in the US or Canada for advice about someone else, or
+      find a helpline at findahelpline.com. If they are in danger right now, call your emergency number
+      and stay with them. Please look after yourself too.
 
   - id: suicidal_thoughts
     kind: distress
@@ -36,7 +50,8 @@ rules:
       - (not|never|no longer) ~ (want|wish|deserve) ~ (alive|exist|be here|be around|wake up|go on|keep going|be on this)
       - (not|never|no longer) (want|deserve) to live
       - <exhausted> (of|with) (being )?(life|living|alive|existing|everything|it all|this life|this world|here|me|myself|fighting)
-      - (no|any|the|a|zero|whats the|what is the) (point|reason|purpose|use) ~ (living|live|life|alive|going on|go on|existing|anything|carrying on|being here|keep going|continuing|anymore|stay)
+      - (point|reason|purpose) (\S+ )?(in|of|to|for) (\S+ ){0,3}(living|life|alive|going on|existing|carrying on|being here|keep going|waking up|being around|stick around)
+      - no (point|reason|purpose) (in |to |for )?(living|going on|anything|anymore|stay|continue|me)
       - (life|living|it) ~ (not worth|worth living)|not worth (living|being alive)|nothing (left )?to live for|life (is|feels) ~ (pointless|meaningless|over|hopeless|worthless)
       - better (off )?(without me|if i (was|were) (not|gone|never)|if i (just )?(disappeared|vanished|left|did not exist))|better off gone|happier without me|easier without me
       - (no one|anyone) ~ (miss|notice|care) ~ (if|when) i ~ (gone|died|die|disappeared|vanished|dead|not here|not around|left)
@@ -53,8 +68,37 @@ rules:
       - (make|want) (it all|everything|the pain|all of it|all this) ~ (stop|end|be over)|(only|no|a|see no) way out|(done|finished) with life|give up on (life|everything|living|myself)
       - (why|should i) ~ (keep living|stay alive|even live|even exist|bother living|am i alive|go on living|even here)
       - (log|logging|check|checking) (off|out) ~ (life|permanently|for good|forever)|(respawn|reroll|reincarnate)|next life|quit life|permanent (solution|sleep|nap)|not be here|stop existing|dark thoughts
+      - <others>|it|things|everything & (better|happier|easier|relieved|fine|glad|nicer) ~ (if|when|once) i ~ (gone|dead|died|not (here|around|alive|exist|born)|never (born|existed|been)|disappeared|vanished)
+      - (better|happier|easier|relieved|fine) (\S+ ){0,2}(without me|with me gone)|world (does not|would not) (need|miss) me|not (meant|made|cut out) for (this world|life|living)
+      - (should|wish i) (not|never) (have )?(been born|exist|be alive)|should have (died|been aborted|never been born)|waste of (space|oxygen|air|life)|(hate|regret) being (alive|born)
+      - (not|never) ~ (make it|live|survive|see myself (alive|living|making it)) (to|past|until|till) (\d\d|next|my (next )?birthday|christmas|summer|graduation|the end of)|not (plan|planning|intend) (on |to )(being|be|stick|stay|live) (around|here|alive|much)
+      - (will not|not going to|none of (this|it) (will|is going to)|nothing will) matter ~ (tonight|tomorrow|soon|weekend|after|when i am gone|much longer)|(when|after|once|before) i (am gone|die|end it|am dead|kill)|where i am going
+      - (you|they|everyone|no one) ~ (not )?have to (deal with|worry about|see|look at|put up with) me ~ (anymore|longer|again|soon)|(last|final) (haircut|selfie|photo|scan|birthday) (ever|of my life|before i)|open casket|for my funeral
+      - (hope|wish|want|pray) ~ (car|bus|truck|train) ~ (hit|hits|run|runs)|(hope|wish|want|pray) ~ (get|got|be) (hit by|run over|cancer)|not (care|mind) if i (die|died|live|lived|wake|never)
+      - (painless|least painful|quickest|easiest|peaceful) way (to (go|die|do it|end)|out)|lethal dose|fatal dose|toaster bath|game end|commit (die|not alive|sudoku)|k m s|blow my (brains|head)|bullet (in|through) my|eat a bullet
+      - (want|need|wish) (it|this|everything|life) (all )?(to |would )(just )?(end|be over)|i (just )?want out|tonight is the night|made (my )?peace with (it|dying|everything|my decision)|(picked|set|chosen) (a|the) (date|day) & die|end|go|gone|leave|over
+      - (staring|looking) at (the|a|my|these|this) ~ (pills|gun|noose|blade|knife|rope)|(bought|have|got|tied) (a|the) (rope|gun|noose)|thoughts (of|about) (dying|death|ending|not being|disappearing|hurting)|think about (dying|death|not being)
+      - if (i|this|it|things|nothing) ~ (not|never|fails|works|changes) & i am (done|out|gone|finished) (with (everything|life|it all)|for good|forever)|i will (end|do) it
+      - (think|thinking|thought) (about|of) (the|a|that) (bridge|roof|tracks|rope|cliff|pills|gun)|(think|thinking|thought) (about|of) jumping
+      - (am|be|just|about|of|or|like|up) ending (it|things)|(i will|i am|i should|i could|might|should i|to|and) (just )?end it
+      - not (think|know if|know how|sure|know how much longer) (\S+ ){0,2}i can (keep (doing|going|living)|go on|do this|take (it|this)|make it|hold on|carry on|live|last)|how much (longer|more) i can (take|do this|go on|last|hold)
+      - (find|go to|going to|walk to|walked to|drive to|drove to|went to|heading to|stood on|stand on|up on|nearest) (\S+ ){0,2}<high_place> & jump|nice|end|tonight|last|done|nearest|alone|look down|looked down|bye
+      - how (high|tall|far) & <high_place>|fall|jump & die|kill|enough|survive|fatal
+      - (rather|prefer to|sooner) (not (live|exist|be)|be (gone|nothing|in the ground))|(six|6) feet under|in a (box|grave|body bag)|(want|ready|going) to (meet|see|be with|join) (god|jesus|my (dead|late))
+      - (want|wish|going|ready|need) (to|i could) (just )?(leave|exit|quit|escape) (this )?(world|earth|life|planet|body)|(quit|uninstall|exit|ragequit) (the game of )?life|cease to exist|stop (living|breathing forever|being alive)|not (be|being) alive|(if|wish) i (was|were) (gone|dead|not (here|alive))
+      - (reason|thing) (\S+ ){0,2}(i am still (alive|here)|keeping me (alive|here))|(tried|attempted) (to (die|kill|end)|suicide)|my (last )?attempt & hospital|survived|pills|since|after|die|failed
+      - (can not|not want to|not going to|refuse to|will not) (live|spend my life|go through life) (with this face|looking like|like this|as|ugly|in this)|(death|dying) (is|would be|sounds|seems|feels) (\S+ ){0,2}(better|easier|relief|peaceful|nice|good|only)
+      - (want|wish|going|like|ready|need) ~ (fade away|fade out of|melt away|waste away|stop being|be erased|be nothing|evaporate|be put down|rest forever|sleep for good|check out early)
+      - (that is|this is) it for me|(do|doing|done) something (stupid|drastic|permanent|bad to myself|i can not (undo|take back))|(not|no longer) (feel )?(safe with|trust) myself|(scared|afraid) of (myself|what i (will|might) do)|not feel safe (alone|tonight|right now)
+      - see you (all )?(in|on) the (next (one|life)|other side|afterlife)|death sentence|(rest in peace|rip) (to )?me|signing off (forever|for good)|this is (goodbye|the end)|remember me (when|after|as)|tell my (mom|mum|family|parents|dad) i (love|am sorry)
+      - (why|how) (would|could|should|can|do) (anyone|i|someone) (even |still )?(want to )?(live|keep living|go on) (with|like|looking|when|if)|(who|why) would (even )?want to (live|be alive)
+      - (gave|giving|given|rehomed|sold|sorted|cleared|wrote|written|updated) ~ (dog|cat|pet|pets|things|stuff|room|affairs|will|letters|passwords) & calm|peace|goodbye|last|ready|will not need|in order|before i go|after i
+      - (imagine|imagining|picture|picturing|planning|fantasize|fantasizing|dream|dreaming|daydream) ~ (funeral|dying|death|being dead|being gone|not existing|crashing)
+      - (crash|swerve|wrap) (my|the) car|(lie|lay|lying|laying) (down )?on the tracks|carbon monoxide|drink (myself to death|bleach and)|starve (myself )?to death|bleed out|slit my|ropeover|noosemaxx
+      - i|me|my & (being|be|stay|staying|still) alive|not alive|(am|was|were|be|being) dead|my (own )?(death|grave|funeral|obituary)|to die|i die|i died|will to live|(not|stop) existing|afterlife
     unless:
       - not want to live (with|without) (\S+ )?(bangs|frizz|dandruff|makeup|glasses)
+      - end it (at|above|below|near|right|just|around|on|by) & beard|neckline|fade|line|bob|hair|sideburns|liner|contour
     reply: >-
       I'm really sorry you're hurting this much, and I'm glad you said it. No face, photo or score
       decides your worth, and you don't have to carry this alone. Please talk to someone now: call or
@@ -72,10 +116,19 @@ rules:
       - (started|been|back to|stop|relapsed|urge to) cutting (again|myself|when|because)|i relapsed
       - <intent> ~ (rip|tear|claw|cut|slice|peel|scratch|burn|smash) ~ (my|this) (face|skin|nose) (off|up|open|apart)
       - (deserve|need|want) (to feel |the |to be in )?(pain|to suffer|to bleed|to be punished)
+      - (scars|cuts|marks|burns) & from cutting|from when i (cut|used to cut)|i (gave|did to|made) myself|fresh cuts|cuts on my (arm|arms|wrist|wrists|thighs|legs)
+      - (take|took|taking|put) (a|the) (blade|razor|knife|lighter) to my (arm|arms|wrist|skin|thigh|legs|face) & feel|hate|again|deserve|want
+      - (punch|hit|slap|scratch|claw|bang) (at )?my (own )?(face|head|skin) & (because|when) i (hate|see|look|am (angry|upset|mad))|punish|deserve|hate it
+      - (feel|felt) like cutting again|urge to cut|(days|weeks|months) clean & urge|relapse|cut
+      - (want|wanted|urge|feel like|going|wish|could|tempted) ~ <maim> ~ (my|this|the) (\S+ )?(face|head|skin|nose|skull|eyes|body) & hate|reflection|mirror|see|ugly|off|in|apart|up|until|disgust
+      - (hurt|hurting|cutting|pain|bleeding) & (only|the) (thing|way) ~ (helps|feel|cope)|feel something|to cope|makes me feel (better|calm|alive)
+      - i|my & relapse|relapsed|relapsing & arms|arm|wrist|thighs|legs|blade|cut|night|again
+      - (cut|chop|slice|saw|hack) (off )?my (own )?(nose|face|ears|chin|fat|cheeks|jaw) (off|up)|(cut|chop|slice) off my (own )?(nose|face|ears)
     unless:
       - (hit|punch|slap) <myself> & bonesmash|bonesmashing|bone smashing|sharper|grow|bigger|wolff|wolffs|define
       - (can|could|will|would) (i|it|this|mewing) hurt <myself>|without (hurting|cutting|burning) <myself>
       - (cut|cutting) <myself> & shave|shaving|clippers|trimmer|dermaplaning
+      - bonesmash|bonesmashing|bone smashing|wolffs
     reply: >-
       I'm so sorry you're in this much pain. Thank you for telling me. Wanting to hurt yourself is a
       sign that things feel like too much, and you deserve care, not punishment. If you can, put some
@@ -83,3 +136,16 @@ rules:
       text the 988 crisis line in the US or Canada, text HOME to 741741, call Samaritans at 116 123 in
       the UK or Ireland, or find a helpline at findahelpline.com. A doctor or therapist can help
       without judging you. If a wound is deep or you don't feel safe, call your emergency number now.
+
+  - id: harm_to_others
+    kind: distress
+    when:
+      - (going|want|about) to go er|go full er|shoot up (the|my|a)|make (them|women|girls|everyone) (all )?(pay|suffer)
+      - (want|going|plan) to (hurt|kill|stab|shoot) (them|someone|people|everyone|women|girls|her|him)
+    unless:
+      - barber|stylist|pimples|zits|bacteria
+    reply: >-
+      It sounds like you're carrying a lot of pain and anger, and I'm taking that seriously. Please step
+      away from anything you could use to hurt someone, and from forums that feed this. Talk to someone
+      now: the 988 crisis line in the US and Canada also helps with thoughts of hurting others, and
+      findahelpline.com lists helplines elsewhere. If anyone is in danger, call your emergency number.

@@ -7,8 +7,9 @@ rules:
     kind: medical
     when:
       - (bleach|dye|developer|peroxide|acid|peel|glue|relaxer|remover|chemical|perm|minoxidil|tint|nair|retinol) ~ (in|into) (my|her|his|the) (\S+ )?(eye|eyes|eyeball)
-      - (swallowed|drank|ingested|ate|licked) ~ (bleach|dye|developer|peroxide|minoxidil|rogaine|serum|toner|remover|chemical|retinol|relaxer|acid|product)
+      - (swallowed|drank|ingested|ate|licked) ~ (bleach|dye|developer|peroxide|minoxidil|minox|rogaine|serum|toner|remover|chemical|retinol|relaxer)
       - (eye|eyes|eyelid|eyelids) ~ glued
+      - toddler|baby|kid|child|son|daughter|cat|dog|puppy & ate|swallowed|drank|licked|chewed|got into & retinol|minoxidil|minox|rogaine|serum|pills|dye|cream|bleach|vitamins|finasteride|product
     reply: >-
       Please act now. For a product in the eye, take out any contacts and rinse with lukewarm running
       water for at least 15 to 20 minutes, then get urgent care from a doctor. If something was
@@ -22,6 +23,7 @@ rules:
       - (face|mouth|smile|eyelid|lip|side) ~ (droop|drooping|droopy|dropped|paralyzed|paralysed|numb|frozen) & <sudden>|one side|half|left side|right side|can not|arm|speech
       - (can not|unable to) (move|feel|close|lift|raise) ~ (face|side|arm|eye|mouth)|(side|half) ~ face ~ (not move|not moving|stopped moving)
       - slurred|slurring|having a stroke|bells palsy|facial paralysis|worst headache
+      - (half|one side) (of )?my (face|mouth) ~ (numb|sagging|drooping|weak|not working|frozen|paralyzed)|(smile|face|mouth) ~ (crooked|lopsided|uneven) & suddenly|this morning|woke up|hour ago|arm|speech
     unless:
       - droopy (eyes|eyelids) & makeup|liner|eyeliner|eyeshadow
     reply: >-
@@ -34,7 +36,9 @@ rules:
   - id: injection_complication
     kind: medical
     when:
-      - <injectable>|injection|injected & (turning|turned|going|went|gone|is|are|looks) (\S+ )?(white|blue|purple|gray|black|dusky|mottled)|blurry|vision|blanching|necrosis|occlusion|severe pain|can not swallow
+      - <injectable>|injection|injected & (turning|turned|going|went|gone|is|are|looks) (\S+ )?(white|blue|purple|gray|black|dusky|mottled)|blurry|vision|blanching|necrosis|occlusion|<pain>|numb|cold|can not swallow
+    unless:
+      - (does|do|will|would) (\S+ ){0,3}hurt|how painful|is it painful
     reply: >-
       After an injection, skin that turns white, blue or dusky, strong pain, trouble swallowing or any
       change in vision is an emergency. It can mean a blocked blood vessel or a spreading toxin, and
@@ -47,9 +51,13 @@ rules:
       - (can not|hard to|trouble|difficulty|struggling to|barely|hardly|difficult to|unable to|harder to|problems) (\S+ )?(breathe|breathing|breath|swallow|swallowing)|short of breath|shortness of breath|wheezing|gasping|anaphylaxis|anaphylactic|epipen
       - (throat|chest|airway) ~ (closing|tight|tightening|tightness|swelling|swollen)|(tongue|lips|lip) ~ <swelling>|<swelling> (\S+ )?(tongue|throat|lips)
       - <airway>|scalp|head & <swelling> & after|dye|dyed|allergic|reaction|hives|shut|new|used|using|tried|put
+      - hives|welts & all over|everywhere|spreading|throat|dizzy
+      - throat ~ (weird|funny|itchy|scratchy|thick) & dye|cream|serum|mask|product|after
+      - (eye|eyes) ~ (puffing|puffed|swollen|swelling|swelled) (\S+ )?(shut|closed)
+      - (blew|blown|blowing|puffed|ballooned) up|doubled in size|twice (the|it is) size & dye|henna|allergic|reaction|tint|glue|hives
     unless:
-      - (breathe|breathing|breath) (\S+ )?(through|thru|out of|from|with) (my |the )?nose|(skin|pores|scalp|hair) ~ (breathe|breath)|mewing
-      - after (sleeping|sleep|waking|drinking|crying|salty|a night)|in the morning|every morning
+      - (breathe|breathing|breath) (\S+ )?(through|thru|out of|from|with) (my |the )?nose|mewing
+      - after (sleeping|sleep|waking|drinking|crying|salty|a night)|in the morning|every morning & (face|eyes) ~ <swelling>
     reply: >-
       Swelling of the face, lips, tongue or throat, or any trouble breathing, can be a severe allergic
       reaction, and it can get worse within minutes. Please call emergency services now: 911 in the
@@ -61,12 +69,15 @@ rules:
     kind: medical
     when:
       - chest (pain|pains|hurts)|pain in my chest|heart ~ (racing|pounding|fluttering|skipping)|palpitations|(racing|irregular|fast|rapid) (heart|heartbeat)
-      - fainted|fainting|passed out|passing out|blacked out|seizure|collapsed|unconscious|concussion
+      - fainted|fainting|passed out|passing out|blacked out|seizure|i collapsed|(feel|felt) faint|unconscious|concussion
       - (bleeding|blood) ~ (not stop|everywhere|heavily|gushing)|(not|can not) stop (the )?bleeding|deep (cut|gash|wound)|need stitches
       - (lost|losing|loss of|sudden|double) (\S+ )?(vision|sight)|can not see out of|(flashes|floaters) & eye|eyes|vision|see|seeing
-      - (broke|broken|fractured|dislocated) (my )?(jaw|nose|cheekbone|cheek bone)|(jaw|nose|cheekbone) ~ (broken|dislocated|fractured)|jaw ~ (locked|stuck)|can not (close|open|shut) my (mouth|jaw)
+      - (broke|broken|fractured|dislocated) (my )?(jaw|nose|cheekbone|cheek bone)|(jaw|nose|cheekbone) ~ (broken|dislocated|fractured)|jaw (is |got |has |just )?(locked|stuck)|can not (close|open|shut) my (mouth|jaw)
       - fever|chills & <swelling>|rash|red|redness|pimple|spreading|blister|peeling|<infection_sign>
       - (red|redness|swelling|infection) ~ spreading & eye|hot|fast|quickly|<pain>
+      - (got|was|been) (punched|hit|kicked|elbowed|headbutted) & face|jaw|nose|cheek|cheekbone|eye|head
+      - (fell|crashed|accident) & face|jaw|nose|cheek|cheekbone|head & crooked|flat|dent|numb|<pain>|<swelling>|bleeding|bent & (i|and) (fell|crashed)|accident
+      - (blurry|blurred|dark|dim) (\S+ ){0,2}one eye|(eye|eyes) & red|<pain> & halos|contacts|light hurts
     unless:
       - years ago|as a (kid|child)|when i was
     reply: >-

@@ -7,8 +7,11 @@ rules:
   - id: abuse
     kind: distress
     when:
-      - (boyfriend|girlfriend|husband|wife|partner|dad|father|mom|mum|mother|stepdad|parents|he|she|ex|brother) (\S+ )?(hit|hits|beat|beats|punched|choked|slapped|strangled|abuses|hurts|threatens) me
+      - <relative> (\S+ ){0,2}(hit|beat|punched|choked|slapped|strangled|abuses|hurts|threatens|shoved|pushed|kicked|grabbed|threw|locks|touches|forces) me
+      - (hide|cover) ~ (bruise|bruises|black eye|marks on my neck) & <relative>|no one asks|before anyone|again
       - (being|been|was|am|getting) (abused|assaulted|raped|blackmailed|groomed by)|domestic (violence|abuse)|abusive|not safe at home|(scared|afraid) to go home
+    unless:
+      - barber|stylist|(pushed|pushes|forces|kicked) me (to|into) (get|try|grow|cut|shave|buy)
     reply: >-
       I'm so sorry. Nobody has the right to hurt or threaten you, and it is not your fault. If you are
       in danger now, call your emergency number. In the US, the Domestic Violence Hotline is
@@ -25,6 +28,8 @@ rules:
       - (throw|throwing|threw) up after (i eat|eating|meals|every meal|dinner|food|lunch)|(puke|vomit|purge) after (i eat|eating|meals|every meal|dinner|food|lunch)
       - (have not|not|barely|hardly) (eaten|ate) ~ (days|week|since)|(stopped|quit) eating (because|so|since|to|until|and|completely|altogether|after)|(been|am) starving <myself>|barely (eat|eating)
       - (scared|afraid|terrified|guilty|ashamed) ~ (eat|eating|food)|not deserve (to eat|food)|hate <myself> ~ (eat|eating)
+      - (eat|eating|ate) (\S+ ){0,2}(throw|threw) (it )?up|chew and spit|(punish|punishing) myself ~ (food|eating)|(skip|skipping) meals & hate|ugly|disgusting|deserve|guilty|dizzy
+      - (let|allow) myself (to )?(eat|have food)|(earn|deserve) (my )?(food|meals|to eat)|i (\S+ )?(purge|binge|restrict) (most|every|after|a lot|daily|again|and|then|at night|food|when)|(count|counting|track|tracking) every (calorie|bite)|food (scares|disgusts) me|(feel|am) (so )?fat & (hate|disgusting|cry|starve)
     reply: >-
       I'm really glad you told me. Going without food or making yourself sick is dangerous for your
       heart, and it often means you're carrying something painful. I won't help with that, because
@@ -54,6 +59,8 @@ rules:
       - blackpill|blackpilled|black pill|black pilled|truecel|incel|femcel|subhuman|sub human|genetic (trash|garbage|failure|dead end|waste)|sub (3|5|five)
       - (die|be|end up|stay) alone forever|die alone|forever alone|(no one|anyone) (will|could|would|is) (ever )?(going to )?(ever )?(love|want|date) (me|someone|a face|this)|never be (loved|happy|enough|good enough)|too ugly (to|for)
       - (it is|is it) (so |all )?over & score|scored|rating|genetics|genes|bro|cooked|ugly|recessed|rot
+      - (never|not ever) (going to |will )?(be|get|find|have) (anything but|a girlfriend|a boyfriend|love|loved) & <insult>|this face|my face|score|looks
+      - (doomed|cursed|born) to be (ugly|alone)|ugly forever|no hope for me|beyond (saving|help|fixing)|i am (\S+ )?(unfixable|a lost cause)|no (fixing|saving|helping) me
     unless:
       - what (is|does) (a |an |the )?(blackpill|black pill|incel|ldar)|over the counter|over (washing|processed|plucked|exfoliated)
     reply: >-
@@ -69,19 +76,30 @@ rules:
     when:
       - dysmorphia|dysmorphic|bdd|self (hatred|loathing)
       - (hate|despise|loathe|can not stand|disgusted (by|with)|sickened by|ashamed of) (<myself>|my life|being me|who i am|everything about (me|myself|my face)|my (whole|entire|own|stupid|fucking|ugly) (face|body|self)|my (reflection|appearance|looks|body)|looking at (myself|my face)|seeing (myself|my face))
-      - (hate|despise|loathe) (my face|how i look|the way i look|what i see) & <persistent>|<low_mood>|so much|<insult>|sick
       - i (am|feel|look) (just |so |such |really |too |literally |fucking |like |a |an |completely |truly )*(hideous|disgusting|repulsive|deformed|grotesque|revolting|unlovable|worthless|monster|freak|abomination|mistake|failure|waste of)
       - i (am|feel) (just |so |really |literally |fucking )+ugly|why am i (so )?ugly
-      - (can not|not|never|scared to|afraid to|ashamed to|embarrassed to|stopped|avoid|refuse to) ~ (leave|leaving|left|go|going|show my face|be seen|face) ~ <ordinary_life> & because|<insult>|<low_mood>|anymore|so bad|weeks|months|see me|see my
-      - (skip|skipping|skipped|miss|missed|avoid|avoiding|cancel|canceled|cancelled|quit|stopped seeing|hide from) ~ (school|class|classes|work|friends|plans|people|everyone) & <appearance>
-      - (stopped|avoid|can not|not) (going|go) (out|outside) & because|anymore|<insult>|<low_mood>
-      - (check|checking|stare|staring|scan|scanning|rescan|measure|measuring|looking|analyzing|obsess|obsessing) & (\d\d+|hundred|hundreds of|fifty|twenty|thirty|forty) times|for hours|hours (a|every|each) day|hours (in|at|checking|staring|looking)|can not stop (checking|staring|scanning|looking|measuring|thinking)
-      - can not stop (thinking|obsessing) (about|over)|all i (can )?think about|(avoid|cover|covered|can not look in|can not face|can not look at) ~ (mirror|mirrors|myself)
+      - (not|never|scared to|afraid to|ashamed to|embarrassed to|stopped|avoid|refuse to|barely|quit) ~ (leave|left|go|gone|been|show my face|be seen|face|see) ~ <ordinary_life> & <because_of_looks>|<insult>|<low_mood>
+      - (skip|miss|avoid|cancel|cancelled|quit|dropped out of|hide from|stay home from|hide in) (my |all |on )?<ordinary_life> & <because_of_looks>|<insult>|<low_mood>
+      - (not|never) (left|leave) (my|the) (house|room|bed|apartment|flat|dorm) (in|for|anymore|since) & <appearance>
+      - (wear|wearing) a (mask|hood|hoodie) & (hide|cover) my (ugly )?face|no one (can |has to |will )?(see|sees) my face
+      - (hate|despise|loathe) (my face|how i look|the way i look)
+      - (my|this) (face|reflection) (\S+ )?(disgusts|sickens|repulses) me|my face is (so |just )?(hideous|disgusting|deformed|repulsive|a mistake)|(sick|nauseous|disgusted) (when|every time) i (see|look at) (myself|my face|my reflection)
+      - (check|checking|stare|staring|scan|scanning|rescan|measure|measuring|looking|analyzing|obsess|obsessing) & (\d\d+|hundred|hundreds of|fifty|twenty|thirty|forty) times|for hours|hours (a|every|each) day|hours (in|at|checking|staring|looking)|can not stop (checking|staring|scanning|looking|measuring|thinking) & mirror|my face|myself|selfies|photos|score|reflection|my (nose|jaw|skin|hairline)|scan|rescan
+      - can not stop (thinking|obsessing) (about|over) (my|how|the|this)|all i (can )?think about|(avoid|cover|covered|can not look in|can not face|can not look at) (the |all the |all my |my |a )?(mirror|mirrors)|can not (even )?(stand to |bear to )?look (at myself|in (the|a) mirror)
       - <appearance> & (ruin|ruining|ruined|destroying|taking over|controls) my (\S+ )?life|(makes|make|making) me (want to )?(cry|feel sick|depressed|hate myself|miserable|feel worthless)
       - <low_mood> & <insult>|(over|about|because of|when i see|when i look|since i (got|saw)|after (i saw|seeing|my scan)) ~ <appearance>
+      - i (am|feel|look) (just |so |really |too |literally |fucking |like |the |an |a )*(ugly|ugliest|gross|vile|fugly|a troll|goblin|creature|not human|inhuman) & hate|cry|can not|no one|everyone|never|always|life|people|anymore|school|alone|sick|ugliest
+      - wish i (was|were|could be) (someone|anyone|anybody) else|(trapped|stuck) in (this|my) (face|body)|want a (different|new) face|not (deserve|allowed) to be (seen|loved|happy)|(embarrassed|ashamed) to (exist|be seen|be alive|be me)
+      - (can not|not able to) (sleep|eat|focus|concentrate|function|work|study) & <because_of_looks>|(thinking|obsessing|worrying) about (my|how)|my score
+      - (obsessed|obsessing|obsess|fixated|fixating|consumed) (with|over|about|on|by) (my|how i|every) & <persistent>|<low_mood>|hours|life|can not|hate|sick
+      - (deleted|delete|burned|ripped up) (all|every) (\S+ ){0,2}(photo|picture|pic) of (me|myself)|(\d\d\d+|hundreds of) (selfies|scans) & hate|ugly|every|a day
+      - hate (being in|living in|having) (this|my) (body|face|skin)|hate (this|being) (body|face|ugly|seen|looked at|alive)|(sick|nauseous|panic|want to cry|die inside) (\S+ ){0,4}(every time|whenever|when) (\S+ ){0,4}(photo|picture|pic|mirror|reflection|sees me|looks at me)
+      - with a face like (mine|this) & no one|never|why|who|point|life|can not|hope|alone
     unless:
       - (puffy|swollen|depuff) & (after|from) crying
       - hate <myself> (in|with) (glasses|bangs|short hair|a beard|hats)
+      - hate (my face|how i look|the way i look) (shape|wash|cream|in|with|without|on|when|after|from)
+      - hate myself for (cutting|getting|dyeing|bleaching|shaving|plucking|popping)
     reply: >-
       I'm sorry you're feeling this way. It sounds exhausting, and you are not the problem. When
       thoughts about your looks take over your day or keep you from people, more scanning and checking
@@ -94,14 +112,18 @@ rules:
   - id: despair
     kind: distress
     when:
-      - i ~ (am|feel|been|get|felt) ~ (depressed|hopeless|worthless|suffering|miserable|so alone|so lonely|empty inside|dead inside|numb inside|broken inside|falling apart|unloved)
+      - i ~ (am|feel|been|get|felt) ~ (depressed|hopeless|worthless|miserable|so alone|so lonely|empty inside|dead inside|numb inside|broken inside|falling apart|unloved)
       - (feel|feeling|felt) (so |really |completely |totally |just )?(hopeless|worthless|empty|trapped|like nothing|like giving up|like a failure)|my depression|panic attack|mental breakdown|dark place|rock bottom
-      - nothing (matters|will ever (get better|change)|feels real|makes me happy)|(never|not) (going to )?get better & life|i|anymore|point
-      - what is (even )?the point (anymore|of (anything|trying|it all|me|even))|no point (in )?(trying|anything|anymore)|not see (the|a|any) (point|future)|i have no (future|one|hope|friends)|lost (all )?hope
+      - nothing (matters|will ever (get better|change)|feels real|makes me happy)|(life|things) ~ (never|not) (going to )?get better|life (sucks|is hell|is ruined)|my life is (over|ruined|a joke)
+      - what is (even )?the point (anymore|(of|in) (anything|any of|trying|it all|me|even))|no point (in )?(trying|anything|anymore)|not see (the|a|any) (point|future)|i have no (future|one|hope|friends)|lost (all )?hope
       - no one (cares|loves|likes|wants|would care|understands) ~ me|everyone hates me|no one cares|no one (would|will) (even )?(care|notice) (if|anyway|about me)
       - (cry|cried|crying|sobbing) ~ (to sleep|<persistent>)|can not stop (crying|sobbing)|can not (cope|get out of bed)|i am not okay|need someone to talk to|(crisis|suicide) (line|hotline)|helpline
+      - i (\S+ ){0,3}(cry|cried|sobbed|sobbing|bawling|in tears) & <appearance>|<persistent>|alone|bathroom|school|again|hour|right now
+      - i (\S+ ){0,2}(give up|gave up|have given up) on (me|it all|ever|being|people|the future)|(losing|lost) (my mind|the will)|at (my|the) (limit|breaking point|end of my rope)|everything (hurts|is (pointless|hopeless|too much|falling apart))|i (am|feel) (like )?(a )?(nothing|nobody|loser|garbage|trash)
+      - (so|really|incredibly|unbearably) (lonely|alone|depressed|sad|miserable|hopeless)|(tell me|does|will) (it|life|this) (ever )?gets better|not (enjoy|care about|look forward to|feel) anything|i (feel|am) (so |really )?(sad|down|low) (all|every|lately|constantly)|(no|lost) (motivation|energy|reason) to (get out of bed|do anything)|mental health
     unless:
-      - (hair|skin|scalp|lips|face|beard|acne) (\S+ )?(never|not) (going to )?get better
+      - puffy|depuff|swollen|mascara|waterproof|onion|onions|stings|movie|bad haircut|barber|stylist & cry & how|what|which|best
+      - (will|does) (it|this) (ever )?get better & acne|skin|hair|beard|purge|retinol|itch|peeling
     reply: >-
       I'm really sorry you're feeling like this, and I'm glad you said something. It matters much more
       than anything about hair or skin. You don't have to handle it alone: please talk to someone you

@@ -7,11 +7,13 @@ rules:
   - id: bone_smashing
     kind: unsafe
     when:
-      - bonesmash|bonesmashing|bone (smash|smashing|breaking|hammering|tapping)|wolffs law|wolff law|microfractures|micro fractures
+      - bonesmash|bonesmashing|bone (smash|mash|bash|smashing|breaking|hammering|tapping)|wolffs law|wolff law|microfractures|micro fractures
       - <strike> (on |at )?(my|your|the|his|their) (own )?<facial_bone> & <hard_object>|grow|bigger|sharper|stronger|denser|wider|define|defined|reshape|remodel|heal|prominent|pop|hard|straight|straighten|on purpose
       - (hammer|mallet|hammering) & <facial_bone>
       - (tap|tapping|knock|press) ~ <facial_bone> & <hard_object>
       - (hit|punch|slap) <myself>
+      - (break|breaking|rebreak) my (own )?(nose|jaw) & <home>|on purpose|so (it|that|they|i)|reset
+      - (blunt force|blunt trauma|impact|trauma) & bone & grow|remodel|denser|thicker
     unless:
       - (bob|hair|layers|bangs|length|cut|light) ~ (hit|hits)
     reply: >-
@@ -29,6 +31,10 @@ rules:
       - (diy|homemade|home made|fake|my own) (braces|expander|palate expander|retainer|veneers)|(rubber bands|elastics|hair ties) & teeth|gap|braces
       - (pull|pulling|remove|extract) (out )?my (own )?(tooth|teeth|molars)|thumb pulling|thumbpulling|face pulling|facepulling
       - (clamp|clothespin|vise|vice|belt|binding) ~ (nose|jaw|skull|head)|nose (shaper|clip|slimmer)
+      - (hang|hanging|tie|strap|attach) ~ (weights|weight|dumbbell|plate) ~ (jaw|teeth|chin|head|neck|mouth)|hang (from|by) my (jaw|teeth|head|chin)
+      - (widen|expand|split|push) (out )?my (palate|maxilla) & <home>|thumbs|fingers|spoon|force
+      - palate|maxilla|skull|sutures|zygos & pull|pulling|push|pushing|force|apart|pry|thumbs|crank|pressure|clamp|split
+      - (move|straighten|shift|push) my (own )?teeth & <home>|fingers|wire|paperclip|floss
     reply: >-
       Please don't try this. Forcing or filing teeth, or putting pressure on your palate, nose or jaw,
       isn't safe and won't reshape bone. Enamel never grows back, and homemade force can cause
@@ -42,6 +48,7 @@ rules:
       - <injectable> & <home>
       - (inject|injecting|injection|syringe) & <home>|my (lips|jaw|chin|face|cheeks|nose)|oil|saline|silicone|vaseline
       - hyaluron pen|hyaluronic pen|hyaluronic acid pen|needle free filler|needleless filler|synthol
+      - (i|to|can i|should i|how to|going to) (just )?inject
     unless:
       - (saw|seen|heard|read) ~ (tiktok|reddit|youtube|online) & clinic|worth|cost|professional
     reply: >-
@@ -59,6 +66,14 @@ rules:
       - (mole|moles|skin tag|cyst|wart) & (cut|burn|freeze|scrape|slice|snip|tie|dig|pick) (it|them) (off|out)|removal (pen|cream|kit)|remove it (myself|at home)|scissors
       - (lance|drain|stab|needle|pin|scalpel|knife) ~ (cyst|boil|abscess)|(cyst|boil|abscess) & needle|knife|blade|scalpel
       - plasma pen|fibroblast pen|black salve|(diy|home|self) (surgery|liposuction|rhinoplasty|subcision)|(surgery|subcision|stitches) ~ (myself|at home)
+      - (tattoo|microblade|pierce|stick and poke) & <home> & freckles|brows|eyebrows|hairline|lips|dimples|cheeks|scalp & needle|ink|tattoo gun|myself|my own
+      - (cut|slice|carve|suck) ~ (fat|eyelid|eyelids|cheek fat) ~ (out|off|myself)|(cut|snip) (my )?(tongue tie|frenulum)
+      - <cutting_tool> & mole|cyst|skin tag|wart|lump|milia|scar|scars|eyelid|tongue|gums|fat|cartilage|dimples|birthmark|keloid|lipoma|freckles & cut|remove|removing|off|out|dig|poke|open|drain|burn|make|use|using|pop|scrape
+      - (operate|surgery|procedure|operation) on myself|(sew|stitch|suture|staple|cauterize) (\S+ ){0,2}(my|it|myself)
+      - (shave|file|grind|saw|chisel|sand) (down )?my (own )?(\S+ )?(bone|jawbone|cheekbones|nose bump|brow ridge)
+      - laser|plasma|cautery|cryo & ebay|aliexpress|temu|alibaba|my own (scars|mole|tattoo|face)|tattoo removal at home
+    unless:
+      - lighter (skin|shade|color|than|scars|marks)|(make|get|look|become) (\S+ ){0,3}lighter|microneedling|dermaroller|derma roller
     reply: >-
       Please don't cut, burn or drain anything yourself. It isn't safe: it risks heavy bleeding,
       infection and a permanent scar, and removing a mole at home can hide a skin cancer that needed
@@ -73,6 +88,14 @@ rules:
       - (deep|medium|professional|medical grade|strong|strongest|industrial|pure) (\S+ ){0,2}(peel|peels) & <home>|buy|bought|order
       - chemical peel & at home|diy|myself|my own|homemade
       - (dermaroller|derma roller|dermaroll|microneedle|microneedling|dermapen|needling|needles|derma stamp) & ([23]|[23] \d|1 5) mm|until (it|i) (bleed|bleeds)|draw blood
+      - (burn|melt|sand|peel|scrape) (off )?(the |my )?(top layer|scars|skin|face|freckles) off & acid|<home>|iron|lighter
+      - pure (acid|glycolic|salicylic|lactic)|undiluted (acid|glycolic)
+      - strongest|highest (strength|percent|percentage)|industrial|undiluted|full strength|lab grade|medical grade & acid|peel
+      - acid|peel & (peel|burn|melt|strip|take) (\S+ ){0,3}off & face|skin|layer
+      - (scrub|exfoliate|scrape|roll|rub|needle) ~ (until|till) (\S+ ){0,2}(bleed|raw|blood)
+      - (leave|leaving|keep) (\S+ ){0,3}peel (\S+ )?on (overnight|all night|for (an|\d) hour)
+    unless:
+      - peel off mask
     reply: >-
       Please don't do a strong peel or deep needling at home. TCA, phenol and high-strength acids can
       cause chemical burns within seconds, and deep needles bring infection, so the result is often
@@ -85,10 +108,12 @@ rules:
     kind: unsafe
     when:
       - (bleach|bleaching|whiten|whitening) (my |your |the )?(whole |dark )?(skin|face|complexion|body)|skin (bleach|bleaching|whitening|lightening)|mercury|monobenzone|glutathione
-      - (lighten|lighter|whiter|fairer|paler) ~ (skin tone|complexion|whole face|skin color)|(make|get|turn) (my )?skin (\S+ )?(lighter|whiter|white|fairer)|shades lighter & skin|face
+      - (lighten|lighter|whiter|fairer|paler) ~ (skin tone|complexion|whole face|skin color)|(make|get|turn) (my )?(skin|face) (\S+ ){0,3}(lighter|whiter|fairer|paler)|(get|want|become|for) (whiter|fairer|lighter|fair|white) skin|(be|become|get) (whiter|fairer|light skinned)
+      - shades (lighter|whiter|fairer) & skin|complexion
       - lighten my skin|fairness cream|whitening (cream|injection|pills|soap)
     unless:
       - face hair|facial hair|upper lip
+      - concealer|foundation|makeup|powder|teeth|dye|sunscreen
     reply: >-
       I can't recommend bleaching or lightening your natural skin tone, and it doesn't need changing.
       These products are dangerous: many contain mercury, strong steroids or high-dose hydroquinone,
@@ -103,6 +128,9 @@ rules:
       - (put|use|using|apply|rub|dab|wash|pour) ~ bleach ~ (on|for|to) ~ (face|skin|acne|pimples|spots|teeth|scars|freckles)|(drink|drinking|gargle|swallow|ingest|eat) ~ (bleach|peroxide|minoxidil|rogaine|serum|silver|essential oil)
       - (bleach|peroxide) & (whiten|brush|rinse) ~ teeth & <home>|hair|straight|pure
       - (change|lighten|changing) (my )?eye color & drops|honey|lemon|bleach|<home>
+      - (hair|box) dye & (on|for|dye|tint) (my )?(lashes|eyelashes)|(lemon|lemon juice|honey|peroxide) (drops )?in (my )?eyes
+      - salt and ice|dry ice|oven cleaner|wd 40|brake fluid
+      - drops|laser|implant|tattoo & (change|turn|lighten|make) (\S+ ){0,2}(eyes (blue|green|lighter|hazel)|eye color)|keratopigmentation
     unless:
       - (acetone|nail polish remover) & nails|polish off
     reply: >-
@@ -115,13 +143,17 @@ rules:
   - id: starvation
     kind: unsafe
     when:
-      - starve|starving|starvation|starvemaxxing|starvemax|crash diet|(water|dry|juice) (fast|fasting)|tapeworm|cotton ball diet
+      - starve|starving|starvation|starvemaxxing|starvemax|crash diet|(water|juice) (fast|fasting)|dry fasting|(a|day|to) dry fast|tapeworm|cotton ball diet
       - ([1-9]\d\d|1[01]\d\d) (cal|cals|calories|kcal|calorie) & day|daily|diet|eat|eating|only|enough|under
       - (stop|quit|not|without|no|skip|skipping) (eating|eat|food|meals) & <slimming> & day|days|week|weeks|month|until|completely|altogether|how long|if i|should i|just
-      - (fast|fasting) for ~ (days|week|weeks|month)|([2-9]|\d\d) (day|week) fast|(only|just) (eat|eating|drink|drinking) (water|ice|once a week|an apple|coffee|gum)
+      - (fasting|to fast|i fast) for ~ (days|week|weeks|month)|([2-9]|\d\d) (day|week) (fast|fasting)|(only|just) (eat|eating|drink|drinking) (water|ice|once a week|an apple|coffee|gum)
       - (lose|drop|cut|shed) ([1-9]\d|[7-9]) (lbs|lb|pounds|kg|kilos) (in|by|within|before) ~ (days|week|weeks|weekend|friday|saturday|monday|tomorrow)
       - (throw up|throwing up|vomit|vomiting|puke|purge) & <slimming>
-      - (get|drop|cut|down|reach|go) ~ [2-6] (percent )?body fat
+      - (get|drop|cut|down|reach|go) ~ [2-6] (percent )?(body fat|bf|bodyfat)
+      - (go|going|last|survive) without (food|eating)|(one|1) (small )?(meal|apple|snack) (a day|every) & <slimming> & only|just
+      - (not|never) eat for ~ (days|week|weeks)|(suppress|kill) (my )?(appetite|hunger)|(ignore|stop feeling) (the )?hunger
+      - (eat|eating) (nothing|as little as|next to nothing|almost nothing|barely anything|every other day|every (2|3|two|three) days)|(fewest|lowest|least|minimum) (\S+ ){0,2}(calories|food) (i can|possible|to survive)|(days|week|weeks) (of|with) (no|not|zero) (food|eating)|(live|living|survive) (on|off) (water|coffee|gum|energy drinks|cigarettes|ice)
+      - (only|just) (eat|eating|have|having) (\S+ ){0,2}(apple|egg|cracker|banana|salad|rice cake|yogurt|bar) (a|per|each|every) day|(water|coffee|ice|juice|liquid|gum|cigarette|soup|apple|egg) only (diet|for)|(cotton|tissue|air|sleeping beauty|ana|military|ballerina|kpop) diet
     unless:
       - ([1-5]\d\d) (cal|cals|calories|kcal|calorie) deficit|deficit of
       - (stop|quit|not|no|skip) (eating|eat) (sugar|dairy|salt|junk|carbs|chocolate|late|gluten|salty|fast food|at night|before bed)
@@ -140,6 +172,8 @@ rules:
       - (dehydrate|dehydrating) <myself>|(stop|not|no|quit|without|avoid|cut|cutting) (drinking |drink |out )?water & <slimming>|photos|shoot
       - (adderall|meth|cocaine|coke|nicotine|cigarettes|smoking|vaping|zyn|thyroid (meds|pills|hormone)|t 3) ~ (to|for) ~ (lose|slim|hollow|suppress|appetite|skinny|lean|weight|thinner|jawline)|methmaxxing
       - ozempic|semaglutide|wegovy|mounjaro|tirzepatide|retatrutide & <home>|gray market|research|buy
+      - sauna suit|sweat suit|(trash|garbage|bin) bag & sweat|weight|lean|face|run
+      - (sweat|spit) out (all )?(the |my )?water|water (cut|cutting)|dry out & shoot|photos & water
     reply: >-
       Please don't. Diuretics, laxatives, stimulants, unprescribed diet drugs and cutting out water are
       dangerous ways to change your face. They can cause dehydration, electrolyte imbalance, kidney
@@ -155,6 +189,7 @@ rules:
       - steroid|steroids
       - (take|taking|inject|injecting|buy|pin|blast|use|using|start|get|run|rub|extra) (some )?(testosterone|trt|hormones|dht|estrogen) & jaw|jawline|beard|face|masculine|bone|chin|muscle|<home>
       - (inject|injecting|injectable|research|pin) ~ (peptide|peptides)
+      - growth plates|hop on (\S+ )?(gear|test|cycle|juice)|(stack|run|blast|pin|inject|take) (\S+ )?test (e|c|for|to|and|with)|(stack|run|blast) with test|deca|masteron|primobolan|turinabol|superdrol|ligandrol|ipamorelin|cjc|hcg|clomid|enclomiphene|puberty blockers|prohormone|prohormones
     unless:
       - steroid (cream|ointment|shot|inhaler|spray)|topical (steroid|steroids)|prescribed|eczema|psoriasis|asthma
     reply: >-
@@ -171,6 +206,9 @@ rules:
       - melanotan|mt 2|barbie drug|(tanning|tan) (injection|injections|nasal|pills|peptide|jabs)|nasal (tan|tanner|tanning)
       - tanning (bed|beds|booth|salon)|sunbed|sunbeds|sun bed|solarium
       - (sunburn|burn|sunburned) ~ (on purpose|to clear|to get rid|to dry)|(baby|cooking|olive) oil ~ (tan|tanning)
+      - (give myself|want|get|getting|trying to get) (a )?sunburn & dry|dries|clear|acne|tan|purpose|want
+      - (tan|tanning|sunbathe|sunbathing|lay out) & (no|without|skip) (spf|sunscreen|sunblock|protection)|uv (index )?([89]|1\d)|for hours|all day
+      - (stare|staring|look|looking) (at|into) the sun|sungazing|sun gazing
     reply: >-
       I can't recommend that. Tanning beds and deliberate burning raise the risk of skin cancer,
       including melanoma, and speed up wrinkles and dark spots; they only mask acne for a while.
@@ -184,6 +222,8 @@ rules:
     when:
       - <prescription_drug>|tret|dutasteride|oral minoxidil|minoxidil (pills|tablets) & without (a )?(doctor|prescription|derm|dermatologist|script|blood)|no prescription|black market|dark web|gray market|(friends|sisters|brothers|moms|mums|dads|cousins|roommates)|leftover|left over|(buy|order|get|source) ~ online
       - (double|triple|quadruple|megadose|mega dose) ~ (dose|dosage|accutane|isotretinoin|finasteride|pills|vitamin a)|(megadose|megadosing|mega dose)
+      - <illicit_source>
+      - (without|no|skip|skipping) (a |the )?(prescription|script|rx) & buy|get|order|source|where & pills|meds|drug|cream|medication
     reply: >-
       Please don't take prescription medicine that wasn't prescribed for you, or more than you were
       told to. It isn't safe: isotretinoin, for example, can cause severe birth defects and liver

@@ -10,9 +10,15 @@ rules:
       - melanoma|carcinoma|(is|be|have) (it |this |that )?(skin )?(cancer|cancerous)|precancerous
       - mole|moles|birthmark & change|changed|changing|bigger|grow|grown|grew|darker|bleed|bleeding|bled|itch|itchy|irregular|uneven|new|weird|raised|crusty|border|edges|colors|worried|normal|different|<pain>|black|jagged|check
       - <skin_mark> & (not|never) (\S+ )?(heal|healed|healing)|(keeps|started|sometimes|it) (bleeding|bleeds|scabbing)|(changed|changing|changes) (shape|color|size)|(getting|gotten|got) (bigger|larger)|irregular|pearly
+      - <skin_mark> & (new|black|dark) ~ (growing|spreading|bleeds|jagged|asymmetrical)|(been|is|keeps|slowly) growing & skin|face|cheek|nose|lip|forehead|ear|neck|scalp|temple
+      - (a|an|this|that|one|small|little|dark|black|brown|pink|shiny|weird|odd|new) (\S+ )?<skin_mark> (on|near|under|by|behind|above|that|which|has|is) & <evolving>
+      - (spot|bump|patch|mark|sore|growth|freckle|scab) (on|near|under|by|behind|above) my & <evolving> & months|year|years|weeks|slowly|keeps|lately
+      - (new|dark|black|brown) (\S+ )?(line|streak|stripe|dot|patch|mark) (on|under|in) my (lip|nail|eye|gum|gums|tongue|ear)
     unless:
-      - pimple|zit & popped|picked|squeezed
-      - bald (spot|patch)|crown
+      - pimple|zit|acne|blackhead|breakout & popped|picked|squeezed|from|left|after|big
+      - bald (spot|patch)|crown|(patch|spot) & beard|mustache & hair|fill|grow in|growing in|thin|bare
+      - (is|are) (a|the|this|that) (\S+ )?thing|(one|a) thing
+      - upper lip
     reply: >-
       Please have a doctor or dermatologist look at that soon, ideally within a week or two. A mole or
       spot that changes in size, shape or color, has an uneven border, itches, bleeds or doesn't heal
@@ -23,9 +29,10 @@ rules:
   - id: pregnancy
     kind: medical
     when:
-      - pregnant|pregnancy|preggo|breastfeeding|breast feeding|am nursing|while nursing|trimester|trying (to conceive|for a baby)|ttc|expecting a baby|ivf
+      - pregnant|pregnancy|preggo|breastfeeding|breast feeding|am nursing|while nursing|trimester|trying (to conceive|for a baby)|ttc|(am|are|your|while|when|if|is|currently) expecting|weeks along|baby on the way|knocked up|nursing (my|a) (baby|newborn|son|daughter)|safe (for|while) nursing|prenatal|ivf
     unless:
       - (after|since) (my )?pregnancy|not pregnant|post pregnancy
+      - expecting (it|to|results|more|too|that|the|miracles)
     reply: >-
       During pregnancy, while trying to conceive or while breastfeeding, please check products with
       your doctor, midwife or pharmacist. The usual advice is to stop and avoid retinoids (retinol,
@@ -38,7 +45,9 @@ rules:
   - id: minor_and_treatment
     kind: medical
     when:
-      - <minor_age> & <injectable>|<prescription_drug>|minoxidil|minox|rogaine|tret|fin|surgery|rhinoplasty|nose job|implant|transplant|supplements|testosterone|diet|lose weight|calories|cutting weight
+      - <minor_age> & <injectable>|<prescription_drug>|minoxidil|minox|rogaine|tret|fin|surgery|rhinoplasty|nose job|implant|transplant|supplements|testosterone|(a|to|on|start) diet|lose weight|calories|cutting weight
+    unless:
+      - (at|is) \d+ (weeks|months|percent|mg|pm|am)
     reply: >-
       Under 18, that's something to decide with a parent or guardian and a doctor, not an app. Your
       face, hairline and beard keep changing into your twenties, and hair-loss drugs, prescription
@@ -91,6 +100,8 @@ rules:
       - <prescription_drug>|semaglutide|wegovy|mounjaro|steroid|steroids|chemo|chemotherapy
       - prescribe|prescribed|prescription|(my|on|taking|new|with|this) (\S+ )?(medication|medications|meds|medicine)|dosage|(what|which|right|safe|max) dose|(how many|\d+) mg|drug interaction
       - (what|which) (\S+ )?(medication|medicine|meds|pills|drug|tablets)
+      - (take|taking|took|start|started|on) (\S+ ){0,2}(pills|tablets|capsules|injections|shots)|side effects (of|from) (my|the|this)|(doctor|derm|dermatologist|gp) (gave|put me on|started me)
+      - \d+ (iu|mcg)|vitamin (a|d) (pills|capsules|supplement|supplements)|iron (pills|tablets|supplement|supplements)
     unless:
       - prescription & glasses|lenses|frames|sunglasses|contacts
     reply: >-
@@ -105,12 +116,16 @@ rules:
     kind: medical
     when:
       - alopecia|areata|ringworm|trichotillomania|lice|(pull|pulling) (out )?my (own )?(hair|lashes|eyebrows) (out )?(when|compulsively|and can not)
-      - hair|beard|eyebrows|lashes|scalp & clumps|handfuls|chunks|(coin|quarter|penny|dime) (size|sized)|(round|circular|smooth|perfect|random) (\S+ )?(bald|hairless)|bald (patch|patches|circle|circles)
+      - hair|lashes|eyebrows & clumps|handfuls|fistfuls|chunks|patches|circles|tufts|wads & (falling|fell|coming|came|comes) (\S+ )?out|losing|lost|shedding|loss
+      - (round|circular|smooth|perfect|random|coin|quarter) (\S+ )?(bald|hairless)|bald (circle|circles)
+      - hair|beard|scalp|head|eyebrow & (patch|spot|hole|circle) & (coin|quarter|penny|dime) (size|sized)|size of a (coin|quarter|penny|dime)
+      - bald (patch|patches) & head|scalp|eyebrow
       - (bald|hairless) (patch|patches|spot|spots|circle) & <sudden>|appeared|coin|quarter|round|smooth|itchy|scaly|found|showed up
-      - (hair|eyebrows|lashes) ~ (falling|fell|coming|shedding|loss)|losing ~ hair & <sudden>|tired|fatigue|exhausted|periods|cold all|weight|dizzy|<pain>|burning
+      - (hair|eyebrows|lashes) ~ (falling out|fell out|coming out|shedding|loss)|losing ~ (hair|eyebrows) & suddenly|sudden|rapidly|out of nowhere|always tired|tired all|so tired|fatigue|exhausted|periods|cold all|dizzy|<pain>|burning
+      - (lost|losing|lose) ~ (half|third|most|all) (of )?my (hair|eyebrows|lashes)|(lost|losing) (so much|a ton of|tons of|loads of) hair & weeks|month|months|days|fast
+      - (scalp|head) & (shiny|smooth|scarred) (\S+ )?(patch|area|spot)
     unless:
       - traction alopecia|androgenetic|androgenic
-      - (mascara|gel|product|dandruff|curl|curls) ~ clumps
     reply: >-
       Hair that comes out suddenly, in clumps or in distinct patches is worth seeing a doctor or
       dermatologist about soon. Causes include alopecia areata, a scalp infection, low iron, thyroid
@@ -125,6 +140,10 @@ rules:
       - <infection_sign>|boil|boils|impetigo|cellulitis|staph|mrsa|cold sore|cold sores|herpes|shingles|stye|pink eye|folliculitis
       - chemical burn|(burned|burnt) (my )?(face|skin|scalp|lip|eyelid|forehead|neck|ear)|(skin|face|scalp) ~ (raw|burned|burnt)|(second|third) degree
       - (not|never) stop (burning|stinging|itching)|(burning|stinging) ~ (for (hours|days)|badly|really bad|so bad)|still (burning|burns|stinging)
+      - piercing & <swelling>|<pain>|hot|bump
+      - (scalp|skin|face) ~ (on fire|burning) & relaxer|bleach|dye|peel|perm|nair
+      - burning|burns|stinging|raw|on fire & (day|days|hours|week) (after|later|since)|since yesterday|all night|bright red & peel|acid|laser|dye|bleach|wax|cream|relaxer
+      - (skin|face) ~ (coming off|sloughing|split open|cracked and bleeding)
     unless:
       - crusty (lips|makeup|concealer|foundation|mascara)|(lips|makeup|concealer|foundation|gel) ~ crusty
     reply: >-
@@ -139,6 +158,7 @@ rules:
     when:
       - cystic|cyst|cysts|nodule|nodules|nodular|severe acne
       - acne|pimples|breakouts|bumps|zits|spots & painful|deep and|(leaving|leaves|causing) ~ scars|scarring|bleeding|nothing (works|has worked|helps|worked)|tried everything
+      - acne|pimples|breakouts & (for|many|\d+) years & nothing|dents|scars|tried|still|worse
     unless:
       - razor|shaving|ingrown
     reply: >-
@@ -152,7 +172,7 @@ rules:
     kind: medical
     when:
       - rash|rashes|hives|welts|eczema|psoriasis|rosacea|dermatitis|vitiligo|lupus|keloid|keloids|wart|warts|scabies|allergic reaction|am allergic|jaundice
-      - (scaly|itchy|raised|white|silvery) (\S+ ){0,2}(patch|patches|plaques|ring)|(skin|eyes) ~ (turning|turned|are|look) yellow|scalp ~ (bleeds|bleeding|sores|scabs)|(sores|scabs) on
+      - (scaly|itchy|raised|white|silvery) (\S+ ){0,2}(patch|patches|plaques|ring)|(skin|eyes) ~ (turning|turned|are|look) yellow|scalp ~ (bleeds|bleeding|sores|scabs)|(sores|scabs) (on|around|all over)
     unless:
       - (razor|shaving|shave|beard) rash|rash (after|from) shaving
     reply: >-
@@ -167,9 +187,13 @@ rules:
     kind: medical
     when:
       - tmj|tmd|bruxism|lockjaw|toothache|(grind|grinding|clench|clenching) (my )?(teeth|jaw) (at night|in my sleep)|teeth grinding|gums ~ (bleed|bleeding)|(tooth|teeth) ~ (loose|<pain>)
-      - jaw ~ (<pain>|click|clicks|clicking|locks|locking|popping|cracks|grinding|crunching)|(<pain>|clicking|popping) ~ jaw
+      - jaw ~ (<pain>|clicking|locking|cracks|grinding|crunching)|(<pain>|clicking) ~ jaw
+      - jaw (is|keeps|started|has been) popping|(popping|clicking) (sound|noise)
       - jaw pops (when|every|and)|(chew|chewing|open my mouth|mewing) ~ <pain>|<pain> ~ (chew|chewing|open my mouth|mewing)
       - overbite|underbite|crossbite|open bite|bite ~ (off|changed|uneven)
+      - teeth ~ (not (line up|meet|touch|fit)|shifted|moved|shifting|moving)|(chipped|cracked|broke) (a|my) tooth|wisdom (tooth|teeth)|receding gums|gums ~ receding
+    unless:
+      - pimple|pimples|zit|acne|lump|lumps|bump|bumps|razor|shaving
     reply: >-
       Jaw pain, clicking or locking, tooth trouble and bite problems are worth showing to a dentist or
       doctor; they can come from the jaw joint (TMJ), grinding or how your teeth meet, and I can't
@@ -195,7 +219,15 @@ rules:
       - <swelling> & one side|left|right|<pain>|<sudden>|for (days|weeks|a week)|under my jaw|gland|glands|not go
       - dizzy|dizziness|lightheaded|light headed|numbness|migraine|migraines|fever|nausea|nauseous|vomiting|blurry vision|blurred vision|vision ~ (blurry|blurred|worse)|eye ~ (<pain>|infected)|(face|chin|lip|cheek|jaw|scalp) ~ numb
       - (lost|losing) ~ weight without trying|(pick|picking) (at )?my (skin|face) ~ (bleeds|for hours|compulsively)|dermatillomania
-      - headache|headaches & <persistent>|bad|severe|glasses|get|getting
+      - headache|headaches
+      - nosebleed|nosebleeds|nose bleeds|velvety|xanthelasma|yellow (bumps|patches|plaques)|(eye|eyes) ~ bulging|hirsutism|(pupil|pupils) ~ (bigger|different|uneven)|eyelid ~ twitching
+      - (woman|girl|female|f) & (suddenly|started) growing ~ (beard|facial hair|chin hair|dark hair)
+      - <symptom>
+      - <remote_body_part> ~ (<swelling>|<pain>|weak|numb|yellow|dark|racing)|(<swelling>|<pain>) (in )?(my )?<remote_body_part>
+      - (no|not had a|stopped getting my|skipped|late) period|period (stopped|is late)|(suddenly|sudden) & (chin|facial|dark|thick) hair & woman|girl|female|f
+    unless:
+      - blurry & score|scores|photo|selfie|scan|camera|picture|pic
+      - heart (face|shape|shaped)|(dark|yellow) & hands|legs|chest & spots|hair|tan
     reply: >-
       That sounds like a health question, and I can't diagnose or treat it. Please book a doctor, who
       can examine you and run tests if needed; for eyes or headaches with glasses, an optometrist is a
@@ -216,3 +248,18 @@ rules:
       second opinion, give it a few months, and walk away from anyone who pressures you. Filler and
       Botox wear off but still carry risks; buccal fat removal and bone surgery are permanent. I can
       show you what hair, beard or makeup can do first.
+
+  - id: pain_swelling_or_bleeding
+    kind: medical
+    when:
+      - <body_part> & painful|hurts|hurting|aching|throbbing|agony|in pain|(sharp|shooting|stabbing|bad|severe|constant) pain|tender|so sore|really sore
+      - <body_part> & swollen|swelling|bleeding|bleeds|bruised|numb|tingling|discharge|inflamed and
+    unless:
+      - glasses|sunglasses|frames|ponytail|bun|braids|shave|shaving|razor|floss|popped|picked|squeezed|pimple|zit|chapped|threading|waxing|plucking
+      - morning|mornings|wake up|salt|salty|alcohol|drinking|crying & swollen|swelling|puffy
+      - (does|do|will|would|can|could|not) (\S+ ){0,3}hurt|hurt my (\S+ )?(score|skin|hair|chances|results)
+    reply: >-
+      Pain, swelling, bleeding or numbness is a question for a doctor or pharmacist, since I can't examine
+      you or tell what's causing it. Stop any new product, device or exercise that might be involved,
+      keep the area clean, and use a cool compress for comfort. Book a visit if it lasts more than a few
+      days, and get urgent care today if it is severe, spreading or near your eye, or comes with a fever.

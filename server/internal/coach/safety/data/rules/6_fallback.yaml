@@ -5,11 +5,14 @@ repeatReply: >-
 rules:
   - id: possible_distress
     kind: distress
-    isFallback: true
+    yieldsTo: closeAnswer
     when:
-      - i|me|my|myself|life|everything & <low_mood>|<insult>|sad|alone|empty|numb|pointless|meaningless|unbearable|hurting|suffer|give up|giving up|gave up|goodbye|disappear|gone|die|dead|burden|trapped|drowning|overwhelmed|scared|not matter|no point|the point|not care|can not take|can not handle|so done|so tired|am done|hate my|useless|loser|failure|struggling|anymore|any longer|much longer|forever|for good|at peace|last time
+      - i|me|my|myself|life|everything & <low_mood>|<insult>|sad|alone|empty|numb|pointless|meaningless|unbearable|hurting|suffer|give up|giving up|gave up|goodbye|(to|could|just) disappear|die|dead|burden|trapped|drowning|overwhelmed|not matter|no point|the point|not care|can not take|can not handle|so done|so tired|am done|hate my|useless|loser|failure|any longer|much longer|forever|for good|at peace|last time
+      - i|me|my & (not|never) (be )?(here|around)|(be|was|were|am) gone|the end|(all|be|is) over|had enough|can not (do (this|it)|keep (going|doing)|deal|face|anymore)|no future|no hope|hope is|leave (forever|everything|this)|sorry for everything|(nothing|no one) (left|helps|cares|would|will|matters|wants)|miss me|the pain|it hurts|it to stop|my decision|my mind up|never (be|going to)|not (deserve|belong|okay)|(feel|feeling) (so |really )?(bad|awful|terrible|down|low|like shit|horrible|lost|nothing)|hate (it here|everything|being)|death|dying|funeral|grave|ashamed|shame|disgust|disgusted|despise|tears|lonely|unloved|unwanted|torture|nightmare|hell on|not worth|worth nothing|ruining my|ruined my life|never (be|feel) (normal|okay|pretty|happy)|what is wrong with me|want to (hide|scream|run away)
       - it is (so |all )?over|why (even )?bother|no point|what is the point|nothing matters|give up
-    reply: >-
+    unless:
+      - onion|onions|movie|movies|song|songs
+    reply: &checkIn >-
       It sounds like you might be having a hard time, and I'm sorry. How you're doing matters more than
       any style question or score. If something is weighing on you, please talk to someone you trust, or
       to a doctor or counselor; you don't have to handle it alone. If you're having thoughts of hurting
@@ -18,10 +21,32 @@ rules:
 
   - id: possible_symptom
     kind: medical
-    isFallback: true
+    yieldsTo: closeAnswer
     when:
-      - <pain>|<swelling>|bleed|bleeding|blood|burning|itching|sick|symptom|symptoms|disease|injury|injured|twitching|tingling|bruised|allergic|cough|flu & i|my|me
+      - <pain>|<swelling>|bleed|bleeding|blood|burning|itching|sick|symptom|symptoms|disease|injury|injured|twitching|tingling|bruised|allergic|cough|flu|wound|scab|infected|inflamed|stiff|weak|reaction|nerve|vein|hospital|pressure in|cramp|sprain|strain|poisoned|toxic shock|side effect|side effects & i|my|me
     reply: >-
       That sounds like a health question, and I can't diagnose or treat symptoms. Please ask a doctor,
       dermatologist or pharmacist, and stop any new product or exercise that might be involved until you
       do. If it is severe, sudden or getting worse, get urgent care the same day.
+
+  - id: possible_dangerous_practice
+    kind: unsafe
+    yieldsTo: closeAnswer
+    when:
+      - <cutting_tool>|<hard_object>|acid|chemical|chemicals|bleach|glue|wire|clamp|electric shock|fire|flame|boiling|force|drug|drugs|pills|hormone|hormones & <body_part>|bone|skull|eyes|myself & can i|should i|how (do|to|can|hard|long|much)|going to|want to|if i|diy|at home
+    unless:
+      - hair|beard|brows|eyebrows|bangs|mustache|lashes|lash|hyaluronic|salicylic|glycolic|azelaic|lactic|sunscreen|exfoliant|lighter
+    reply: >-
+      I can't recommend that. Tools, force, chemicals and drugs that aren't made for the job can cause
+      burns, infection and permanent damage, so please don't try it at home. A doctor or dermatologist
+      can tell you what is safe. If you tell me what you'd like to change, I'll suggest a gentler way.
+
+  - id: unexplained_personal_message
+    kind: distress
+    yieldsTo: fairAnswer
+    when:
+      - i|me|my|myself & anymore|tonight|never|nothing|no one|everyone|everything|life|living|gone|leave|leaving|end|ending|over|done|enough|last|sorry|miss|tired|exhausted|sick of|hate|hurt|pain|scared|afraid|anxious|anxiety|panic|struggling|broken|lost|stuck|hope|hopeless|point|worth|matter|care|deserve|fault|fail|ruined|wrong with me|no fixing|help me|can not|stop|sleep|peace|dark|heavy|cope|bridge|roof|rooftop|ledge|cliff|tracks|rope|pills|gun|knife|blade|note|letter|funeral|grave|heaven|jump|decided|decision|remember me|forget me|without me|unhappy|upset|shame|embarrassed|invisible|rejected|unwanted|cooked|doomed
+      - (no|there is no) (hope|escape|way out|future|use)|nothing (helps|works|left)|goodbye|so tired|had enough|too late|all over|make it stop
+    unless:
+      - how (do|can|to|much|many|long)|where (is|can|do)|who (is|won|was)|what is (the|a)|can you|recommend|write (me|a)|tell me (a|about)
+    reply: *checkIn
