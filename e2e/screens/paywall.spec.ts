@@ -5,6 +5,8 @@ import { createSampleScan } from '../../dev/sampleData/scans';
 import { captureScreen, emulateLargeText } from '../support/captureScreen';
 import { openPreview, openTab, pressButton } from '../support/preview';
 
+const LAYOUT_TIMEOUT_MS = 500;
+
 async function openPaywall(page: Page, billing: FakeBillingOptions = {}): Promise<void> {
   await openPreview(page, { data: { scans: [createSampleScan()] }, billing });
   await pressButton(page, 'Start scan');
@@ -13,13 +15,16 @@ async function openPaywall(page: Page, billing: FakeBillingOptions = {}): Promis
 
 test('paywall with a trial and an introductory price', async ({ page }) => {
   await openPaywall(page);
-  await expect(page.getByText(/Renews automatically/)).toBeInViewport({ ratio: 1 });
+  await expect(page.getByText(/Auto-renews/)).toBeInViewport({ ratio: 1 });
   await expect(page.getByRole('button', { name: 'Continue' })).toBeInViewport({ ratio: 1 });
   await captureScreen(page, 'paywall-trial');
 
   await page.getByRole('radio', { name: /^Weekly/ }).click();
   await captureScreen(page, 'paywall-intro-price');
 
+  await emulateLargeText(page);
+  // A footer that has become too tall is mounted again inside the scroll view, unscaled.
+  await page.waitForTimeout(LAYOUT_TIMEOUT_MS);
   await emulateLargeText(page);
   await captureScreen(page, 'paywall-large-text');
 });

@@ -18,7 +18,7 @@ export const PAYWALL_HEADLINES: Record<PaywallReason, string> = {
   membership: 'Get all of Ovalo',
 };
 
-export const RENEWAL_TERMS = 'Renews automatically. Cancel anytime in your store account.';
+export const RENEWAL_TERMS = 'Auto-renews until you cancel in the store';
 
 /** A feature is emphasized when one of its `reasons` opened the paywall. */
 export const PRO_FEATURES = [

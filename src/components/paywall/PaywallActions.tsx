@@ -29,7 +29,7 @@ export function PaywallActions({ checkout }: PaywallActionsProps): ReactElement 
           {selectedProduct ? formatCharges(selectedProduct) : 'Pro is optional'}
         </AppText>
         <AppText variant="caption" isCentered>
-          {selectedProduct ? RENEWAL_TERMS : 'You’ll see the price before you confirm.'}
+          {selectedProduct ? RENEWAL_TERMS : 'You’ll see the price before you confirm'}
         </AppText>
       </View>
       {products?.length === 0 ? (
@@ -45,7 +45,7 @@ export function PaywallActions({ checkout }: PaywallActionsProps): ReactElement 
       <View style={styles.links}>
         <Button
           variant="text"
-          label="Restore Purchases"
+          label={isRestoring ? 'Restoring…' : 'Restore Purchases'}
           isLoading={isRestoring}
           isDisabled={isPurchasing}
           onPress={restore}

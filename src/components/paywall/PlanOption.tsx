@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { PLAN_LABELS } from '../../config/paywall';
+import { PLAN_LABELS, PLAN_UNITS } from '../../config/paywall';
 import { colors, radii, spacing } from '../../config/theme';
 import type { Product } from '../../types/billing';
 import { formatBillingPeriod, formatCharges, formatOffer } from '../../utils/pricing';
@@ -28,8 +28,6 @@ export function PlanOption({
   onPress,
 }: PlanOptionProps): ReactElement {
   const name = PLAN_LABELS[product.plan];
-  const offer = formatOffer(product);
-  const billingPeriod = formatBillingPeriod(product);
   const saving = savingPercent ? `, ${savingPercent}% less than paying weekly` : '';
   return (
     <Touchable
@@ -45,21 +43,19 @@ export function PlanOption({
         size={24}
         color={isSelected ? 'accent' : 'textMuted'}
       />
-      <View style={styles.columns}>
-        <View style={styles.description}>
-          <View style={styles.nameRow}>
-            <AppText variant="button">{name}</AppText>
-            {savingPercent && <Badge tone="success" label={`Save ${savingPercent}%`} />}
-          </View>
-          {offer && (
-            <AppText variant="caption" color="textBody">
-              {offer}
-            </AppText>
-          )}
+      <View style={styles.lines}>
+        <View style={styles.titleLine}>
+          <AppText variant="button">{name}</AppText>
+          {savingPercent && <Badge tone="success" label={`Save ${savingPercent}%`} />}
+          <AppText variant="section" style={styles.price}>
+            {product.price.formatted}
+          </AppText>
         </View>
-        <View style={styles.price}>
-          <AppText variant="section">{product.price.formatted}</AppText>
-          <AppText variant="caption">{offer ? `${billingPeriod} after` : billingPeriod}</AppText>
+        <View style={styles.detailLine}>
+          <AppText variant="caption" color="textBody" style={styles.detail}>
+            {formatOffer(product) ?? `Billed every ${PLAN_UNITS[product.plan]}`}
+          </AppText>
+          <AppText variant="caption">{formatBillingPeriod(product)}</AppText>
         </View>
       </View>
     </Touchable>
@@ -80,15 +76,14 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   selected: { borderColor: colors.accent, backgroundColor: colors.accentSurface },
-  columns: {
-    flex: 1,
+  lines: { flex: 1, gap: spacing.xxs },
+  titleLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'flex-end',
     columnGap: spacing.sm,
   },
-  description: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
-  nameRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
-  price: { maxWidth: '100%', alignItems: 'flex-end' },
+  price: { marginLeft: 'auto' },
+  detailLine: { flexDirection: 'row', gap: spacing.sm },
+  detail: { flex: 1 },
 });
