@@ -35,7 +35,7 @@ export function Notice({
         <AppText variant="detail" color="textBody">
           {message}
         </AppText>
-        {children}
+        {children && <View style={styles.actions}>{children}</View>}
       </View>
     </View>
   );
@@ -43,5 +43,6 @@ export function Notice({
 
 const styles = StyleSheet.create({
   notice: { flexDirection: 'row', gap: spacing.md, padding: 14, borderRadius: radii.lg },
+  actions: { gap: spacing.xs, marginTop: spacing.xs },
   body: { flex: 1, gap: spacing.xs },
 });

@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { spacing } from '../config/theme';
+import { gradients, spacing } from '../config/theme';
+import { GradientFill } from './GradientFill';
 import { ScreenFooter } from './ScreenFooter';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { screenStyles } from './screenStyles';
@@ -33,7 +34,16 @@ export function Screen({
       ) : (
         children
       )}
+      {footer && isScrollable && (
+        <View style={styles.fade}>
+          <GradientFill colors={gradients.fadeToBackground} direction="vertical" />
+        </View>
+      )}
       {footer && <ScreenFooter>{footer}</ScreenFooter>}
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  fade: { height: spacing.screen, marginTop: -spacing.screen, pointerEvents: 'none' },
+});

@@ -1,8 +1,9 @@
-import { useCallback, useEffect, useRef, type ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { STARTER_QUESTIONS } from '../../config/coach';
 import { spacing } from '../../config/theme';
+import { useConversationScroll } from '../../hooks/useConversationScroll';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectCoachMessagesLeft } from '../../store/selectors/coach';
 import { selectCoachMessages } from '../../store/slices/coachSlice';
@@ -23,25 +24,24 @@ interface ConversationProps {
   onSend: (question: Question) => void;
 }
 
-/** The starters of a newly chosen topic, or the latest reply's follow-up questions. */
-function listSuggestions(messages: CoachMessage[], topic: CoachTopic | undefined): string[] {
+function isNewTopic(messages: CoachMessage[], topic: CoachTopic | undefined): boolean {
   const lastQuestion = messages.find(message => message.role === 'user');
-  if (!lastQuestion || (topic && topic !== lastQuestion.topic)) {
-    return STARTER_QUESTIONS[topic ?? 'general'];
-  }
-  return messages[0]?.followUpQuestions?.slice(0, MAX_FOLLOW_UP_COUNT) ?? [];
+  return !lastQuestion || (topic !== undefined && topic !== lastQuestion.topic);
 }
 
 export function Conversation({ topic, onSend }: ConversationProps): ReactElement {
   const dispatch = useAppDispatch();
   const messages = useAppSelector(selectCoachMessages);
   const hasMessagesLeft = useAppSelector(selectCoachMessagesLeft) > 0;
-  const list = useRef<FlatList<CoachMessage>>(null);
   const newestMessage = messages[0];
-
-  useEffect(() => {
-    list.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [newestMessage?.id, topic]);
+  const showsStarters = isNewTopic(messages, topic);
+  const suggestions = showsStarters
+    ? STARTER_QUESTIONS[topic ?? 'general']
+    : (newestMessage?.followUpQuestions?.slice(0, MAX_FOLLOW_UP_COUNT) ?? []);
+  const { listRef, createLayoutHandler } = useConversationScroll(
+    newestMessage?.id,
+    newestMessage?.role === 'coach' && !showsStarters,
+  );
 
   const retryMessage = useCallback(
     (retried: CoachMessage) => onSend({ text: retried.text, topic: retried.topic, retried }),
@@ -55,10 +55,7 @@ export function Conversation({ topic, onSend }: ConversationProps): ReactElement
       <View style={styles.nextSteps}>
         <CoachNotice />
         {hasMessagesLeft && (
-          <SuggestedQuestions
-            questions={listSuggestions(messages, topic)}
-            onAsk={text => onSend({ text, topic })}
-          />
+          <SuggestedQuestions questions={suggestions} onAsk={text => onSend({ text, topic })} />
         )}
       </View>
     );
@@ -68,11 +65,16 @@ export function Conversation({ topic, onSend }: ConversationProps): ReactElement
   }
   return (
     <FlatList
-      ref={list}
+      ref={listRef}
+      onLayout={createLayoutHandler('list')}
       inverted
       data={messages}
-      renderItem={({ item }) => <MessageBubble message={item} onRetry={retryMessage} />}
-      ListHeaderComponent={nextSteps}
+      renderItem={({ item, index }) => (
+        <View onLayout={index === 0 ? createLayoutHandler('newestMessage') : undefined}>
+          <MessageBubble message={item} onRetry={retryMessage} />
+        </View>
+      )}
+      ListHeaderComponent={<View onLayout={createLayoutHandler('nextSteps')}>{nextSteps}</View>}
       onEndReached={() => dispatch(loadEarlierMessages())}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

@@ -33,6 +33,7 @@ export function MessageInput(props: MessageInputProps): ReactElement {
           maxFontSizeMultiplier={2}
           maxLength={MAX_COACH_MESSAGE_LENGTH}
           multiline
+          numberOfLines={value === '' ? 1 : undefined}
           value={value}
           onChangeText={onChange}
           style={styles.input}

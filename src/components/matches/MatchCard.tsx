@@ -3,12 +3,12 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SHAPE_LABELS } from '../../config/labels';
-import { BORDERLINE_CONFIDENCE } from '../../config/limits';
 import { colors, gradients, spacing } from '../../config/theme';
 import { useAppSelector } from '../../store/hooks';
 import { selectIsMatchSaved } from '../../store/slices/matchesSlice';
 import type { Recommendation } from '../../types/matches';
 import type { Scan } from '../../types/scan';
+import { isBorderline } from '../../utils/confidence';
 import { AppText } from '../AppText';
 import { Badge } from '../Badge';
 import { TouchableCard } from '../Card';
@@ -33,7 +33,8 @@ export const MatchCard = memo(function MatchCardContent({
   const { width, fontScale } = useWindowDimensions();
   const { id, title, reason, shapes, illustrationId } = recommendation;
   const isSaved = useAppSelector(state => selectIsMatchSaved(state, id));
-  const isBorderline = scan.confidence < BORDERLINE_CONFIDENCE;
+  const isBetweenShapes = isBorderline(scan);
+  const pictureSize = Math.round(width * 0.33);
 
   return (
     <TouchableCard
@@ -43,19 +44,15 @@ export const MatchCard = memo(function MatchCardContent({
       style={[styles.card, isTopMatch && styles.topCard]}
     >
       {isTopMatch && <GradientFill colors={gradients.glow} direction="diagonal" />}
-      <MatchPicture
-        illustrationId={illustrationId}
-        shape={scan.faceShape}
-        size={Math.round(width * 0.33)}
-      />
+      <View style={[styles.pictureColumn, { width: pictureSize }]}>
+        <MatchPicture illustrationId={illustrationId} shape={scan.faceShape} size={pictureSize} />
+        {isTopMatch && <Badge label="Top match" icon="star-four-points" tone="accent" />}
+        {isBetweenShapes && <Badge label={shapes.map(shape => SHAPE_LABELS[shape]).join(' + ')} />}
+        {isSaved && <Badge label="Saved" icon="bookmark" tone="violet" />}
+      </View>
       <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
         <AppText variant="cardTitle">{title}</AppText>
         <AppText variant="detail">{reason}</AppText>
-        <View style={styles.badges}>
-          {isTopMatch && <Badge label="Top match" icon="star-four-points" tone="accent" />}
-          {isBorderline && <Badge label={shapes.map(shape => SHAPE_LABELS[shape]).join(' + ')} />}
-          {isSaved && <Badge label="Saved" icon="bookmark" tone="violet" />}
-        </View>
       </View>
     </TouchableCard>
   );
@@ -65,5 +62,5 @@ const styles = StyleSheet.create({
   card: { flexDirection: 'row', flexWrap: 'wrap', padding: spacing.md },
   topCard: { borderColor: colors.accentBorder },
   text: { flexGrow: 1, flexShrink: 1, gap: spacing.xs },
-  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
+  pictureColumn: { gap: spacing.sm },
 });

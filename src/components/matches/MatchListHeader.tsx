@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SHAPE_LABELS } from '../../config/labels';
-import { BORDERLINE_CONFIDENCE } from '../../config/limits';
 import { SECTION_LABELS } from '../../config/styleLabels';
 import { sizes, spacing } from '../../config/theme';
 import { useAppSelector } from '../../store/hooks';
@@ -11,6 +10,7 @@ import { selectStyleProfile } from '../../store/slices/settingsSlice';
 import type { Category } from '../../types/matches';
 import type { Scan } from '../../types/scan';
 import { describeStyleProfile } from '../../utils/styleProfile';
+import { isBorderline } from '../../utils/confidence';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { Touchable } from '../Touchable';
@@ -24,15 +24,15 @@ export function MatchListHeader({ scan, category }: MatchListHeaderProps): React
   const navigation = useNavigation();
   const profileDescription = describeStyleProfile(useAppSelector(selectStyleProfile));
   const profileLabel = profileDescription ?? 'Tune for your hair and skin';
-  const isBorderline = scan.confidence < BORDERLINE_CONFIDENCE;
-  const shapes = isBorderline ? [scan.faceShape, scan.secondShape] : [scan.faceShape];
+  const isBetweenShapes = isBorderline(scan);
+  const shapes = isBetweenShapes ? [scan.faceShape, scan.secondShape] : [scan.faceShape];
 
   return (
-    <View>
+    <View style={styles.header}>
       <AppText variant="headline" role="heading">
         {SECTION_LABELS[category]} for {shapes.map(shape => SHAPE_LABELS[shape]).join(' and ')}
       </AppText>
-      {isBorderline && (
+      {isBetweenShapes && (
         <AppText variant="detail">You’re between two shapes, so these draw on both.</AppText>
       )}
       <Touchable
@@ -50,6 +50,7 @@ export function MatchListHeader({ scan, category }: MatchListHeaderProps): React
 }
 
 const styles = StyleSheet.create({
+  header: { marginTop: spacing.sm },
   profile: {
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
