@@ -81,7 +81,9 @@ export function createStreakPlan(
 }
 
 /** 20 habits, checked on every day of the three years before `today`. */
-export function createHeavyPlan(today: LocalDate = SAMPLE_TODAY): SamplePlan {
+export function createHeavyPlan(
+  today: LocalDate = SAMPLE_TODAY,
+): Pick<StoredPlan, 'habits' | 'checks'> {
   const titles = Array.from({ length: HEAVY_HABIT_COUNT }, (_, index) => `Habit ${index + 1}`);
   return createStreakPlan(titles, HEAVY_DAY_COUNT, shiftDate(today, -1));
 }

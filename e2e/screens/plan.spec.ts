@@ -14,7 +14,7 @@ import { openPreview, openTab, pressButton, type OpenPreviewOptions } from '../s
 
 const scan = createSampleScan();
 const DAILY_TITLES = ['Morning skincare routine', 'Evening skincare routine', 'Ten-minute walk'];
-const LONG_TITLE = 'Stretch my neck and shoulders before opening the laptop 🧘🏽';
+const LONG_TITLE = 'Stretch my neck and shoulders before opening the laptop';
 const PRO = { billing: { isSubscribed: true } };
 
 async function openPlan(

@@ -1,7 +1,5 @@
 import { addDays } from 'date-fns/addDays';
-import { addMonths } from 'date-fns/addMonths';
 import { format } from 'date-fns/format';
-import { getDay } from 'date-fns/getDay';
 import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 import { parseISO } from 'date-fns/parseISO';
 
@@ -13,8 +11,10 @@ export function shiftDate(date: LocalDate, dayCount: number): LocalDate {
   return toLocalDate(addDays(parseISO(date), dayCount));
 }
 
+/** Parses no date, because every check calls it once for each month of the history. */
 export function shiftMonth(month: LocalMonth, monthCount: number): LocalMonth {
-  return getLocalMonth(toLocalDate(addMonths(parseISO(month), monthCount)));
+  const monthIndex = Number(month.slice(5)) - 1 + monthCount;
+  return getLocalMonth(new Date(Date.UTC(Number(month.slice(0, 4)), monthIndex)).toISOString());
 }
 
 export function getLocalMonth(date: LocalDate): LocalMonth {
@@ -26,7 +26,8 @@ export function getDayOfMonth(date: LocalDate): number {
 }
 
 export function getWeekday(date: LocalDate): Weekday {
-  return getDay(parseISO(date)) as Weekday;
+  // A date without a time is parsed as UTC.
+  return new Date(date).getUTCDay() as Weekday;
 }
 
 export function listMonthDates(month: LocalMonth): LocalDate[] {

@@ -84,7 +84,11 @@ export function HabitWeekdaysField({ form }: FieldProps): ReactElement {
               style={styles.weekdayTarget}
             >
               <View style={[styles.weekday, isSelected && styles.selectedWeekday]}>
-                <AppText variant="micro" color={isSelected ? 'textOnAccent' : 'text'}>
+                <AppText
+                  variant="label"
+                  maxFontSizeMultiplier={1.2}
+                  color={isSelected ? 'textOnAccent' : 'text'}
+                >
                   {WEEKDAY_LABELS[weekday].slice(0, 2)}
                 </AppText>
               </View>

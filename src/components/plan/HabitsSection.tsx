@@ -48,7 +48,6 @@ export function HabitsSection({ onEdit }: HabitsSectionProps): ReactElement {
         )
       }
     >
-      <AgendaCard agenda={agenda} dayName={isYesterday ? 'yesterday' : 'today'} onEdit={onEdit} />
       {!isYesterday && interruptedStreak > 0 && (
         <Notice
           icon="fire"
@@ -56,6 +55,7 @@ export function HabitsSection({ onEdit }: HabitsSectionProps): ReactElement {
           message={`Forgot to check something off? Edit yesterday to keep your ${interruptedStreak}-day streak.`}
         />
       )}
+      <AgendaCard agenda={agenda} dayName={isYesterday ? 'yesterday' : 'today'} onEdit={onEdit} />
       {!isYesterday && agenda.otherHabits.length > 0 && (
         <Card>
           <AppText variant="label" color="textMuted" role="heading">

@@ -20,7 +20,7 @@ export function NoHabitsCard({ onAdd }: NoHabitsCardProps): ReactElement {
           <AppText variant="section" role="heading">
             No habits yet
           </AppText>
-          <AppText variant="detail">Check one off each day to build a streak.</AppText>
+          <AppText variant="detail">One small habit a day is enough to start a streak.</AppText>
         </View>
       </View>
       <Button variant="secondary" isCompact icon="plus" label="Add your own" onPress={onAdd} />

@@ -20,7 +20,7 @@ export function PlanFocusCard({ inputs }: PlanFocusCardProps): ReactElement {
   const navigation = useNavigation();
   const { programOrder, reason } = choosePlanFocus(inputs);
   const [kind = 'skincare'] = programOrder;
-  const title = `Your focus: ${PROGRAMS[kind].title}`;
+  const title = `Start with ${PROGRAMS[kind].title}`;
   return (
     <TouchableCard
       aria-label={title}

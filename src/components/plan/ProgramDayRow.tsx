@@ -54,7 +54,7 @@ export function ProgramDayRow({ program, day }: ProgramDayRowProps): ReactElemen
         {isLocked ? (
           <Icon name="lock-outline" size={18} color="textMuted" />
         ) : (
-          <Icon name={isExpanded ? 'minus' : 'plus'} size={18} color="textMuted" />
+          <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} color="textMuted" />
         )}
       </Touchable>
       {isExpanded && !isLocked && (

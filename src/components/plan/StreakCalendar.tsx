@@ -33,7 +33,11 @@ function CalendarDay({ date, status }: DatedStatus): ReactElement {
       aria-label={`${formatLocalDate(date, 'MMMM d')}: ${DAY_STATUS_LABELS[status]}`}
       style={[styles.day, statusStyles[status]]}
     >
-      <AppText variant="micro" color={status === 'complete' ? 'textOnAccent' : 'textBody'}>
+      <AppText
+        variant="label"
+        maxFontSizeMultiplier={1.2}
+        color={status === 'complete' ? 'textOnAccent' : 'textBody'}
+      >
         {getDayOfMonth(date)}
       </AppText>
     </View>

@@ -37,7 +37,7 @@ export function SuggestionsSection(): ReactElement | null {
               <View accessible style={styles.text}>
                 <AppText variant="cardTitle">{habit.title}</AppText>
                 <AppText variant="detail">{reason}</AppText>
-                <AppText variant="caption" color="accent">
+                <AppText variant="caption" color="textBody">
                   {formatWeekdays(habit.weekdays)}
                 </AppText>
               </View>
