@@ -69,7 +69,7 @@ it('reads a measurement with its typical range', async () => {
   });
 
   expect(
-    screen.getByLabelText('Length to width: 1.51. On the longer side. Typical is 1.30 to 1.45.'),
+    screen.getByLabelText('Length to width: 1.51. Longer. The typical range is 1.30 to 1.45.'),
   ).toBeOnTheScreen();
 });
 

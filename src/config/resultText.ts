@@ -59,19 +59,9 @@ export const MEASUREMENT_LINES: Record<MeasurementName, { line: LineName; diviso
 
 export type RangePosition = 'below' | 'within' | 'above';
 
-const WITHIN_RANGE = 'In the typical range';
-
 export const RANGE_POSITION_TEXTS: Record<MeasurementName, Record<RangePosition, string>> = {
-  faceLengthToWidth: {
-    below: 'On the shorter side',
-    within: WITHIN_RANGE,
-    above: 'On the longer side',
-  },
-  foreheadToJaw: {
-    below: 'Leans toward the jaw',
-    within: WITHIN_RANGE,
-    above: 'Leans toward the forehead',
-  },
-  cheekboneToJaw: { below: 'Straighter sides', within: WITHIN_RANGE, above: 'More tapered' },
-  jawAngleDeg: { below: 'More angular', within: WITHIN_RANGE, above: 'Softer' },
+  faceLengthToWidth: { below: 'Shorter', within: 'Typical', above: 'Longer' },
+  foreheadToJaw: { below: 'Wider jaw', within: 'Typical', above: 'Wider forehead' },
+  cheekboneToJaw: { below: 'Straighter', within: 'Typical', above: 'More tapered' },
+  jawAngleDeg: { below: 'More angular', within: 'Typical', above: 'Softer' },
 };

@@ -51,7 +51,7 @@ export function CameraScreen(): ReactElement {
       <CameraView {...viewProps} />
       <CameraGuide />
       <View style={[styles.controls, { paddingTop: insets.top }]}>
-        <ScreenHeader title="Face in the oval" dismissal="close" />
+        <ScreenHeader title="Take a selfie" dismissal="close" />
         <CameraControls status={status} onCapture={capturePhoto} onOpenLibrary={openLibrary} />
       </View>
     </View>

@@ -47,7 +47,7 @@ export function CropScreen({ navigation }: RootScreenProps<'Crop'>): ReactElemen
     );
   }
   return (
-    <Screen title="Crop to your face" isScrollable={false}>
+    <Screen title="Crop photo" isScrollable={false}>
       {selection.status === 'ready' ? (
         <CropEditor
           photo={selection.photo}

@@ -4,7 +4,6 @@ import { Button } from '../components/Button';
 import { EmptyState } from '../components/EmptyState';
 import { ButtonRow } from '../components/scan/ButtonRow';
 import { ScanIntroduction } from '../components/scan/ScanIntroduction';
-import { ScanTerms } from '../components/scan/ScanTerms';
 import { Screen } from '../components/Screen';
 import { useCameraAccess } from '../hooks/useCameraAccess';
 import { useScanNavigation } from '../hooks/useScanNavigation';
@@ -48,12 +47,12 @@ export function ScanSourceScreen(): ReactElement {
       )}
       {access === 'unavailable' && (
         <EmptyState
-          scene="cameraDenied"
+          scene="retakePhoto"
           title="No front camera found"
           message="A clear, straight-on photo from your library works just as well."
         />
       )}
-      {canOfferCamera ? <ScanIntroduction /> : <ScanTerms />}
+      {canOfferCamera && <ScanIntroduction />}
     </Screen>
   );
 }

@@ -4,8 +4,8 @@ const RANGE = { low: 130, high: 140 };
 
 it.each([
   [129, 'More angular'],
-  [130, 'In the typical range'],
-  [140, 'In the typical range'],
+  [130, 'Typical'],
+  [140, 'Typical'],
   [141, 'Softer'],
 ])('a jaw angle of %d is "%s"', (value, expected) => {
   expect(describeMeasurement('jawAngleDeg', value, RANGE).positionText).toBe(expected);
@@ -15,7 +15,7 @@ it('counts a value that rounds to the end of the range as inside it', () => {
   expect(describeMeasurement('jawAngleDeg', 137.1, { low: 134, high: 136.9 })).toMatchObject({
     valueText: '137°',
     highText: '137°',
-    positionText: 'In the typical range',
+    positionText: 'Typical',
   });
 });
 

@@ -1,9 +1,8 @@
 import { Fragment, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { MEASUREMENT_LABELS } from '../../config/labels';
 import { colors, radii, spacing } from '../../config/theme';
-import { useIsCompactScreen } from '../../hooks/useIsCompactScreen';
 import { MEASUREMENT_NAMES, type MeasurementName, type Scan } from '../../types/scan';
 import { describeMeasurement, TYPICAL_BAND_FRACTION } from '../../utils/typicalRange';
 import { AppText } from '../AppText';
@@ -13,6 +12,7 @@ import { Section } from '../Section';
 import { MeasurementFigure } from './MeasurementFigure';
 
 const MARKER_SIZE = 14;
+const NARROW_SCREEN_WIDTH = 375;
 
 interface MeasurementsSectionProps {
   scan: Scan;
@@ -23,7 +23,7 @@ interface MeasurementRowProps extends MeasurementsSectionProps {
 }
 
 function MeasurementRow({ scan, name }: MeasurementRowProps): ReactElement {
-  const figureSize = useIsCompactScreen() ? 64 : 80;
+  const figureSize = useWindowDimensions().width < NARROW_SCREEN_WIDTH ? 56 : 80;
   const { valueText, lowText, highText, positionText, markerFraction } = describeMeasurement(
     name,
     scan.measurements[name],
@@ -33,7 +33,7 @@ function MeasurementRow({ scan, name }: MeasurementRowProps): ReactElement {
     <View
       accessible
       role="group"
-      aria-label={`${MEASUREMENT_LABELS[name]}: ${valueText}. ${positionText}. Typical is ${lowText} to ${highText}.`}
+      aria-label={`${MEASUREMENT_LABELS[name]}: ${valueText}. ${positionText}. The typical range is ${lowText} to ${highText}.`}
       style={styles.row}
     >
       <MeasurementFigure scan={scan} name={name} size={figureSize} />
@@ -63,7 +63,7 @@ function MeasurementRow({ scan, name }: MeasurementRowProps): ReactElement {
 
 export function MeasurementsSection({ scan }: MeasurementsSectionProps): ReactElement {
   return (
-    <Section title="Measurements" subtitle="The dot is you; the band is the typical range.">
+    <Section title="Measurements" subtitle="The band marks the typical range.">
       <Card>
         {MEASUREMENT_NAMES.map((name, index) => (
           <Fragment key={name}>
@@ -77,7 +77,7 @@ export function MeasurementsSection({ scan }: MeasurementsSectionProps): ReactEl
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 14 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   details: { flex: 1, gap: 6 },
   labels: {
     flexDirection: 'row',

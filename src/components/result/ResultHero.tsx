@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg from 'react-native-svg';
 
 import { SHAPE_LABELS } from '../../config/labels';
 import type { LineName } from '../../config/resultText';
 import { colors, gradients, spacing } from '../../config/theme';
-import { useIsCompactScreen } from '../../hooks/useIsCompactScreen';
 import type { Scan } from '../../types/scan';
 import { formatConfidence } from '../../utils/confidence';
 import { AppText } from '../AppText';
@@ -16,6 +15,9 @@ import { ProgressBar } from '../ProgressBar';
 import { ScanThumbnail } from '../ScanThumbnail';
 import { LandmarkLine } from './LandmarkLine';
 
+// The thumbnail has 256 px, so it would look soft at the card's full width.
+const MAX_WIDTH_FRACTION = 0.64;
+const MAX_HEIGHT_FRACTION = 0.32;
 const LINE_NAMES: LineName[] = ['faceLength', 'foreheadWidth', 'cheekboneWidth', 'jawWidth'];
 
 interface ResultHeroProps {
@@ -23,7 +25,8 @@ interface ResultHeroProps {
 }
 
 export function ResultHero({ scan }: ResultHeroProps): ReactElement {
-  const photoSide = useIsCompactScreen() ? 184 : 248;
+  const { width, height } = useWindowDimensions();
+  const photoSide = Math.round(Math.min(width * MAX_WIDTH_FRACTION, height * MAX_HEIGHT_FRACTION));
   return (
     <Card style={styles.card}>
       <GradientFill colors={gradients.glow} direction="vertical" />

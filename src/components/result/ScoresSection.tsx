@@ -1,9 +1,8 @@
 import { useRef, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SCORE_LABELS } from '../../config/labels';
 import { spacing } from '../../config/theme';
-import { useIsCompactScreen } from '../../hooks/useIsCompactScreen';
 import { usePaywall } from '../../hooks/usePaywall';
 import { useAppSelector } from '../../store/hooks';
 import { selectCanSeeAllScores, selectVisibleScores } from '../../store/selectors/gates';
@@ -16,17 +15,22 @@ import { Touchable } from '../Touchable';
 import { ScoreRing } from './ScoreRing';
 import { ScoreSheet } from './ScoreSheet';
 
+const RING_WIDTH_FRACTION = 0.2;
+
 interface ScoresSectionProps {
   scan: Scan;
 }
 
 export function ScoresSection({ scan }: ScoresSectionProps): ReactElement {
   const openPaywall = usePaywall();
-  const ringSize = useIsCompactScreen() ? 64 : 78;
+  const ringSize = Math.round(useWindowDimensions().width * RING_WIDTH_FRACTION);
   const scores = useAppSelector(state => selectVisibleScores(state, scan));
   const canSeeAll = useAppSelector(selectCanSeeAllScores);
   // The name outlives `isVisible`, so the sheet keeps its content while it slides out.
-  const [sheet, setSheet] = useState({ name: 'overall' as ScoreName, isVisible: false });
+  const [sheet, setSheet] = useState<{ name: ScoreName; isVisible: boolean }>({
+    name: 'overall',
+    isVisible: false,
+  });
   const shouldOpenPaywall = useRef(false);
 
   function closeSheet(isUnlocking: boolean): void {

@@ -38,7 +38,7 @@ export function CameraControls({
         <AppText variant="label" isCentered aria-live="polite">
           {status === 'starting'
             ? 'Starting the camera…'
-            : 'Arm’s length, eye level, hair back, glasses off'}
+            : 'Arm’s length, eye level, hair\u00A0back,\u00A0glasses\u00A0off'}
         </AppText>
       )}
       <View style={styles.row}>

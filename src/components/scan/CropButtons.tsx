@@ -67,6 +67,11 @@ export function CropButtons({ photo, crop }: CropButtonsProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', justifyContent: 'center', gap: spacing.md },
+  row: {
+    flexDirection: 'row',
+    justifyContent: 'center',
+    gap: spacing.md,
+    marginBottom: spacing.xs,
+  },
   group: { flexDirection: 'row', borderRadius: radii.capsule, backgroundColor: colors.control },
 });

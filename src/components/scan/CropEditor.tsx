@@ -1,5 +1,5 @@
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 
 import { spacing } from '../../config/theme';
@@ -14,6 +14,7 @@ import { CropButtons } from './CropButtons';
 import { CropStage } from './CropStage';
 
 const MULTIPLE_FACES_TITLE = 'Crop to one face';
+const MIN_STAGE_HEIGHT = 220;
 
 interface CropEditorProps {
   photo: Photo;
@@ -42,33 +43,39 @@ export function CropEditor({
       <View testID="crop-stage" onLayout={onStageLayout} style={styles.stage}>
         {stageSize && <CropStage photo={photo} crop={crop} size={stageSize} />}
       </View>
-      <ScreenFooter>
-        <View style={styles.controls}>
-          {hasMultipleFaces ? (
-            <Notice
-              icon="account-multiple-outline"
-              tone="warning"
-              title={MULTIPLE_FACES_TITLE}
-              message="Zoom in until only yours is in the box."
-            />
-          ) : (
-            <AppText variant="detail" isCentered>
-              Pinch and drag to fit your face in the oval
-            </AppText>
-          )}
-          <CropButtons photo={photo} crop={crop} />
-          <Button
-            label="Analyze"
-            icon="face-recognition"
-            onPress={() => onConfirm(roundCrop(crop.get(), photo))}
+      {/* With large text this scrolls, so that the crop box keeps a usable size. */}
+      <ScrollView
+        style={styles.hint}
+        contentContainerStyle={styles.hintContent}
+        alwaysBounceVertical={false}
+      >
+        {hasMultipleFaces ? (
+          <Notice
+            icon="account-multiple-outline"
+            tone="warning"
+            title={MULTIPLE_FACES_TITLE}
+            message="Zoom in until it’s just you."
           />
-        </View>
+        ) : (
+          <AppText variant="detail" isCentered>
+            Pinch and drag to fit your face in the oval
+          </AppText>
+        )}
+      </ScrollView>
+      <ScreenFooter>
+        <CropButtons photo={photo} crop={crop} />
+        <Button
+          label="Analyze"
+          icon="face-recognition"
+          onPress={() => onConfirm(roundCrop(crop.get(), photo))}
+        />
       </ScreenFooter>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  stage: { flex: 1 },
-  controls: { gap: spacing.md },
+  stage: { flex: 1, minHeight: MIN_STAGE_HEIGHT },
+  hint: { flexGrow: 0, marginTop: spacing.md },
+  hintContent: { paddingHorizontal: spacing.screen },
 });
