@@ -35,7 +35,7 @@ linters:
             - pkg: github.com/yalue/onnxruntime_go
               desc: only internal/facemodel imports ONNX Runtime
         wiring:
-          files: ['**/internal/**', '!$test']
+          files: ['**/internal/**', '!**/postgrestest/**', '!$test']
           deny:
             - { pkg: ovalo.app/server/internal/config, desc: only cmd reads the configuration }
             - { pkg: ovalo.app/server/internal/httpapi, desc: only cmd wires the HTTP adapter }
@@ -47,6 +47,9 @@ linters:
     nolintlint:
       require-explanation: true
       require-specific: true
+    testifylint:
+      # Helpers that run on other goroutines must use assert.
+      disable: [require-error]
   exclusions:
     generated: strict
     presets: [std-error-handling]

@@ -30,10 +30,13 @@ import (
 const (
 	// A scan allocates megabytes on a small live heap, so the default of 100 collects too often.
 	gcPercent = 400
-	// The soft heap limit covers the upload budget, plus one decoded 2048 px photo per worker.
-	baseMemoryLimitBytes      = 200 << 20
-	perWorkerMemoryLimitBytes = 32 << 20
+	// The soft heap limit covers full upload and pixel budgets. With the code and ONNX Runtime, which
+	// are outside the heap, the process stays below 500 MB on up to eight workers.
+	baseMemoryLimitBytes      = 224 << 20
+	perWorkerMemoryLimitBytes = 8 << 20
 
+	// scanQueueTimeout lets the app receive an answer before its 20 s timeout.
+	scanQueueTimeout       = 15 * time.Second
 	counterCleanupInterval = time.Hour
 )
 
@@ -85,7 +88,7 @@ func run(ctx context.Context, settings config.Config, logger *slog.Logger) error
 		return fmt.Errorf("load face models (ONNXRUNTIME_LIBRARY_PATH=%s): %w", settings.ONNXRuntimeLibraryPath, err)
 	}
 	defer models.Close()
-	scanPool := workerpool.New(settings.ScanWorkerCount, settings.ScanQueueCapacity)
+	scanPool := workerpool.New(settings.ScanWorkerCount, settings.ScanQueueCapacity, scanQueueTimeout)
 	defer scanPool.Close()
 	serverMetrics := metrics.New(scanPool)
 	analyzer, err := analysis.NewAnalyzer(models, func(stage analysis.Stage, duration time.Duration) {

@@ -1,9 +1,11 @@
 package httpapi
 
 import (
+	"bytes"
 	"context"
 	"errors"
 	"fmt"
+	"image/jpeg"
 	"io"
 	"mime/multipart"
 	"net/http"
@@ -53,8 +55,12 @@ func (h *handlers) AnalyzePhoto(ctx context.Context, request AnalyzePhotoRequest
 }
 
 func (h *handlers) analyzeInPool(ctx context.Context, photo []byte) (result analysis.Result, err error) {
+	header, err := jpeg.DecodeConfig(bytes.NewReader(photo))
+	if err != nil {
+		return analysis.Result{}, fmt.Errorf("read photo dimensions: %w", err)
+	}
 	queueStartTime := time.Now()
-	err = h.ScanPool.Run(ctx, func() error {
+	err = h.ScanPool.Run(ctx, int64(header.Width*header.Height), func() error {
 		h.Metrics.ObserveScanStage("queue", time.Since(queueStartTime))
 		result, err = h.Analyzer.Analyze(ctx, photo)
 		return err

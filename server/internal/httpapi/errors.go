@@ -101,7 +101,7 @@ func mapError(err error) failure {
 		return newFailure(statusClientClosedRequest, ErrorCodeINVALIDREQUEST, "the client closed the connection")
 	case errors.Is(err, quota.ErrStoreUnavailable):
 		return newUnavailableFailure("the database is unavailable", err)
-	case errors.Is(err, workerpool.ErrQueueFull), errors.Is(err, upload.ErrBudgetExhausted):
+	case errors.Is(err, workerpool.ErrOverloaded), errors.Is(err, upload.ErrBudgetExhausted):
 		return newUnavailableFailure("the server is at capacity", nil)
 	case errors.As(err, &maxBytesErr):
 		message := fmt.Sprintf("the content exceeds %d bytes", maxBytesErr.Limit)

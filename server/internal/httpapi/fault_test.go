@@ -27,7 +27,7 @@ func startProxiedServer(t *testing.T, databaseTimeout time.Duration) (*testServe
 // startBlockedServer has one worker and one queue slot, and its analyses end only when cancelled.
 func startBlockedServer(t *testing.T) *testServer {
 	return startServer(t,
-		func(settings *serverSettings) { settings.ScanPool = workerpool.New(1, 1) },
+		func(settings *serverSettings) { settings.ScanPool = workerpool.New(1, 1, generousTimeout) },
 		interceptAnalysis(func(ctx context.Context) error { <-ctx.Done(); return nil }),
 	)
 }

@@ -74,7 +74,7 @@ func startServer(t testing.TB, overrides ...func(*serverSettings)) *testServer {
 			Analyzer:     sharedAnalyzer,
 			Catalog:      sharedCatalog,
 			Coach:        sharedCoach,
-			ScanPool:     workerpool.New(2, 256),
+			ScanPool:     workerpool.New(2, 256, generousTimeout),
 			UploadBudget: upload.NewBudget(upload.DefaultLimits()),
 			Logger:       slog.New(slog.NewJSONHandler(logs, &slog.HandlerOptions{Level: slog.LevelDebug})),
 		},
