@@ -2,11 +2,8 @@ import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 import path from 'node:path';
 
-import { getMaxFontScale } from '../../src/config/theme';
-
 const SCREENSHOT_DIRECTORY = path.join(__dirname, '../../screenshots');
 const ANIMATION_TIMEOUT_MS = 450;
-const MAX_FONT_SIZE = 100;
 
 async function saveScreenshot(page: Page, fileName: string): Promise<void> {
   const directory = path.join(SCREENSHOT_DIRECTORY, String(page.viewportSize()?.width));
@@ -58,10 +55,24 @@ export async function captureScreen(page: Page, name: string): Promise<void> {
   }
 }
 
+interface ReactFiber {
+  return: ReactFiber | null;
+  memoizedProps: { maxFontSizeMultiplier?: number } | null;
+}
+
 /** Enlarges the text now on screen as a phone does at a 200% text size. Call it last in a test. */
 export async function emulateLargeText(page: Page): Promise<void> {
-  const scaleByFontSize = Array.from({ length: MAX_FONT_SIZE }, (_, size) => getMaxFontScale(size));
-  await page.evaluate(scales => {
+  await page.evaluate(() => {
+    // react-native-web drops `maxFontSizeMultiplier`, so it is read from the element's React props.
+    function getFontScale(element: HTMLElement): number {
+      const entry = Object.entries(element).find(([key]) => key.startsWith('__reactFiber'));
+      let fiber: ReactFiber | null = entry?.[1];
+      while (fiber && !fiber.memoizedProps?.maxFontSizeMultiplier) {
+        fiber = fiber.return;
+      }
+      return Math.min(2, fiber?.memoizedProps?.maxFontSizeMultiplier ?? 2);
+    }
+
     const scalableTexts = Array.from(
       document.querySelectorAll<HTMLElement>('[dir="auto"], textarea, input'),
     )
@@ -72,9 +83,8 @@ export async function emulateLargeText(page: Page): Promise<void> {
         return { element, fontSize: parseFloat(fontSize), lineHeight: parseFloat(lineHeight) };
       });
     for (const { element, fontSize, lineHeight } of scalableTexts) {
-      const scale = scales[Math.round(fontSize)] ?? 1;
-      element.style.fontSize = `${fontSize * scale}px`;
-      element.style.lineHeight = `${lineHeight * scale}px`;
+      element.style.fontSize = `${fontSize * getFontScale(element)}px`;
+      element.style.lineHeight = `${lineHeight * getFontScale(element)}px`;
     }
-  }, scaleByFontSize);
+  });
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { createContext, useContext, type ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import {
@@ -21,6 +21,9 @@ const DEFAULT_COLORS: Partial<Record<TextVariant, ColorName>> = {
   caption: 'textMuted',
 };
 
+/** Limits the text scale of a subtree below each variant's own limit. */
+export const MaxFontScaleContext = createContext(Infinity);
+
 export function AppText({
   variant = 'body',
   color = DEFAULT_COLORS[variant] ?? 'text',
@@ -28,10 +31,14 @@ export function AppText({
   style,
   ...textProps
 }: AppTextProps): ReactElement {
+  const maxFontScale = Math.min(
+    useContext(MaxFontScaleContext),
+    getMaxFontScale(typography[variant].fontSize),
+  );
   const textAlign = isCentered ? 'center' : undefined;
   return (
     <Text
-      maxFontSizeMultiplier={getMaxFontScale(typography[variant].fontSize)}
+      maxFontSizeMultiplier={maxFontScale}
       style={[styles[variant], { color: colors[color], textAlign }, style]}
       {...textProps}
     />

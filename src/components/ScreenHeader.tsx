@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { sizes, spacing } from '../config/theme';
 import { AppText } from './AppText';
+import { HeaderBar } from './HeaderBar';
 import { IconButton } from './IconButton';
 
 export interface ScreenHeaderProps {
@@ -20,7 +21,7 @@ export function ScreenHeader({
 }: ScreenHeaderProps): ReactElement {
   const navigation = useNavigation();
   return (
-    <View style={styles.header}>
+    <HeaderBar style={styles.header}>
       <IconButton
         icon={dismissal === 'back' ? 'chevron-left' : 'close'}
         label={dismissal === 'back' ? 'Back' : 'Close'}
@@ -34,18 +35,12 @@ export function ScreenHeader({
         )}
       </View>
       <View style={styles.action}>{headerAction}</View>
-    </View>
+    </HeaderBar>
   );
 }
 
 const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
-  },
+  header: { paddingHorizontal: spacing.lg },
   title: { flex: 1 },
   action: { minWidth: sizes.touchTarget, alignItems: 'flex-end' },
 });

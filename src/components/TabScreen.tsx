@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing } from '../config/theme';
 import { useTabBarLayout } from '../hooks/useTabBarLayout';
 import { AppText } from './AppText';
+import { HeaderBar } from './HeaderBar';
 import { screenStyles } from './screenStyles';
 
 interface TabScreenProps {
@@ -30,7 +31,7 @@ export function TabScreen({
   const { contentPadding } = useTabBarLayout();
   return (
     <View style={[screenStyles.root, { paddingTop: insets.top }]}>
-      <View style={styles.header}>
+      <HeaderBar style={styles.header}>
         {titleIcon}
         <View style={styles.titles}>
           <AppText variant="headline" role="heading">
@@ -39,7 +40,7 @@ export function TabScreen({
           {subtitle && <AppText variant="caption">{subtitle}</AppText>}
         </View>
         {headerAction}
-      </View>
+      </HeaderBar>
       {isScrollable ? (
         <ScrollView
           contentContainerStyle={[screenStyles.content, { paddingBottom: contentPadding }]}
@@ -54,13 +55,6 @@ export function TabScreen({
 }
 
 const styles = StyleSheet.create({
-  header: {
-    minHeight: 60,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: spacing.screen,
-    paddingVertical: spacing.sm,
-  },
+  header: { paddingHorizontal: spacing.screen },
   titles: { flexGrow: 1, flexShrink: 1 },
 });

@@ -26,7 +26,7 @@ export function MessageInput(props: MessageInputProps): ReactElement {
       <View style={styles.field}>
         <TextInput
           aria-label="Message"
-          placeholder="Ask your coach"
+          placeholder="Ask away"
           placeholderTextColor={colors.textMuted}
           selectionColor={colors.accent}
           keyboardAppearance="dark"

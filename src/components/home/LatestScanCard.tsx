@@ -39,8 +39,8 @@ export function LatestScanCard({ scan, onPress }: LatestScanCardProps): ReactEle
             <AppText variant="caption">{formatDate(scan.createdAt)}</AppText>
             <AppText
               variant={isNarrow ? 'headline' : 'display'}
-              numberOfLines={1}
-              adjustsFontSizeToFit
+              // At this size the longest name just fits beside the photo.
+              maxFontSizeMultiplier={1}
             >
               {shapeLabel}
             </AppText>
