@@ -128,7 +128,7 @@ describe('a purchase', () => {
 
     await pressButton('Continue');
 
-    expect(screen.getByText('Couldn’t finish the purchase')).toBeOnTheScreen();
+    expect(screen.getByText('Purchase didn’t finish')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Continue' })).toBeEnabled();
   });
 

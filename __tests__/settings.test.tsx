@@ -143,7 +143,7 @@ describe('the membership', () => {
       billing: { failingCalls: ['getEntitlement'] },
     });
 
-    expect(screen.queryAllByText(/runs until/)).toHaveLength(expectedCount);
+    expect(screen.queryAllByText(/period ends/)).toHaveLength(expectedCount);
   });
 });
 

@@ -12,7 +12,7 @@ export const PRIVACY_POLICY: LegalDocument = {
     {
       title: 'Your photo',
       paragraphs: [
-        'Nothing is sent until you tap Analyze. Then only the part inside the crop box goes to our server, over an encrypted connection and without location or camera details.',
+        'Your photo isn’t sent until you tap Analyze. Then only the part inside the crop box goes to our server, over an encrypted connection and without location or camera details.',
         'The server holds it in memory while it measures your face, then discards it. It is never saved, shared, used to identify you or used to train anything. The measurements aren’t kept there either.',
         'Ovalo keeps a small thumbnail on your phone and deletes its other copies. A photo in your library is never changed.',
       ],

@@ -45,7 +45,7 @@ const styles = StyleSheet.create({
   container: { gap: spacing.md, paddingBottom: spacing.screen },
   compactContainer: { gap: spacing.sm, paddingBottom: spacing.md },
   list: { alignSelf: 'center', maxWidth: '100%', gap: spacing.sm },
-  compactList: { gap: spacing.xxs },
+  compactList: { gap: spacing.xs },
   feature: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   label: { flexShrink: 1 },
 });

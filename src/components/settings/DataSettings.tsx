@@ -24,7 +24,7 @@ export function DataSettings(): ReactElement {
       <Card>
         <ListRow
           icon="cellphone-lock"
-          title="Stored only on this phone"
+          title="Only on this phone"
           detail="There’s no account or backup. If you reinstall Ovalo or change phones, your scans, plan and chats are lost."
         />
         <Divider />

@@ -10,7 +10,6 @@ import { selectIsPro } from '../../store/selectors/gates';
 import { selectEntitlement } from '../../store/slices/entitlementSlice';
 import { formatDate } from '../../utils/format';
 import { AppText } from '../AppText';
-import { Badge } from '../Badge';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { GradientFill } from '../GradientFill';
@@ -28,15 +27,14 @@ function ProMembership(): ReactElement {
         <IconDisc name="crown" tone="gold" size={52} />
         <View style={styles.titles}>
           <AppText variant="title">Ovalo Pro</AppText>
-          {plan && <AppText variant="detail">{PLAN_LABELS[plan]} plan</AppText>}
-        </View>
-        <View>
-          <Badge tone="gold" icon="check" label="Active" />
+          <AppText variant="label" color="gold">
+            {plan ? `${PLAN_LABELS[plan]} plan · Active` : 'Active'}
+          </AppText>
         </View>
       </View>
       {hasFutureExpiry && (
         <AppText variant="detail" color="textBody">
-          Your current period runs until {formatDate(expiresAt)}.
+          Current period ends {formatDate(expiresAt)}
         </AppText>
       )}
     </Card>
@@ -68,6 +66,6 @@ export function MembershipCard(): ReactElement {
 
 const styles = StyleSheet.create({
   proCard: { borderColor: colors.goldBorder },
-  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.md },
-  titles: { flexGrow: 1, flexShrink: 1, flexBasis: 100, gap: spacing.xxs },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  titles: { flex: 1, gap: spacing.xxs },
 });

@@ -22,7 +22,7 @@ export function StyleSettings(): ReactElement {
         icon="account-heart-outline"
         tone="accent"
         title="Style profile"
-        detail={describeStyleProfile(styleProfile) ?? 'Add your hair and skin type'}
+        detail={describeStyleProfile(styleProfile) ?? 'Hair, skin and style'}
         onPress={() => navigation.navigate('StyleProfile')}
       />
       <Divider />

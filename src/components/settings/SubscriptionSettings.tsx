@@ -18,7 +18,7 @@ export function SubscriptionSettings(): ReactElement {
       <ListRow
         icon="restore"
         title="Restore Purchases"
-        detail={isRestoring ? 'Checking with the store…' : 'After a reinstall or on a new phone'}
+        detail={isRestoring ? 'Asking the store…' : 'Already subscribed?'}
         trailing={isRestoring ? <ActivityIndicator aria-hidden color={colors.accent} /> : null}
         onPress={restore}
       />
@@ -26,7 +26,7 @@ export function SubscriptionSettings(): ReactElement {
       <ListRow
         icon="credit-card-outline"
         title="Manage subscription"
-        detail="View or cancel it in the store"
+        detail="View or cancel"
         trailing={<Icon name="open-in-new" size={18} color="textMuted" />}
         onPress={() => dispatch(openManagementPage())}
       />

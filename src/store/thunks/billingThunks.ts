@@ -9,7 +9,7 @@ import { applyEntitlement, refreshEntitlement } from './entitlementThunks';
 const TOASTS = {
   purchaseFailed: {
     tone: 'error',
-    title: 'Couldn’t finish the purchase',
+    title: 'Purchase didn’t finish',
     message: 'Check your connection and payment method, then try again.',
   },
   restored: { tone: 'success', title: 'Ovalo Pro restored' },
