@@ -92,11 +92,20 @@ func TestOversizedBodyIsRefusedBeforeItArrives(t *testing.T) {
 func TestStalledUploadTimesOut(t *testing.T) {
 	t.Parallel()
 	server := startServer(t, func(settings *serverSettings) { settings.BodyIdleTimeout = shortTimeout })
-	client := server.startRawUpload(t, server.newPhotoRequest(uuid.NewString(), portraitPhoto))
+	installID := uuid.NewString()
+	requests := map[string]*http.Request{
+		"photo": server.newPhotoRequest(installID, portraitPhoto),
+		"JSON":  server.newCoachRequest(installID, newCoachBody(installID, question)),
+	}
+	for name, request := range requests {
+		t.Run(name, func(t *testing.T) {
+			client := server.startRawUpload(t, request)
 
-	client.sendBytes(t, 1000)
+			client.sendBytes(t, client.unsent.Len()-50)
 
-	assert.Contains(t, requireInvalidRequest(t, client.receiveResponse(t)).Message, "timeout")
+			assert.Contains(t, requireInvalidRequest(t, client.receiveResponse(t)).Message, "timeout")
+		})
+	}
 }
 
 func TestSlowUploadTimesOut(t *testing.T) {

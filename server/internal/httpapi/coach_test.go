@@ -129,8 +129,9 @@ func TestCoachRejectsFieldOutsideTheSchema(t *testing.T) {
 
 func TestCoachRejectsMalformedJSON(t *testing.T) {
 	t.Parallel()
-	server := startServer(t)
+	server, installID := startServer(t), uuid.NewString()
 	testCases := map[string]string{
+		"trailing data":     `{"installId": "` + installID + `", "message": "hi", "history": []} x`,
 		"empty":             "",
 		"truncated":         `{"message": "hi`,
 		"null":              "null",
@@ -141,7 +142,7 @@ func TestCoachRejectsMalformedJSON(t *testing.T) {
 	}
 	for name, body := range testCases {
 		t.Run(name, func(t *testing.T) {
-			request := server.newPostRequest("/coach", "application/json", uuid.NewString(), []byte(body))
+			request := server.newPostRequest("/coach", "application/json", installID, []byte(body))
 			requireInvalidRequest(t, server.sendRequest(t, request))
 		})
 	}

@@ -1,7 +1,11 @@
 package httpapi
 
 import (
+	"encoding/json"
+	"errors"
 	"fmt"
+	"io"
+	"net/http"
 	"strings"
 
 	"github.com/getkin/kin-openapi/openapi3"
@@ -27,10 +31,30 @@ func newRequestValidator(spec *openapi3.T) gin.HandlerFunc {
 			Route:   &routers.Route{Spec: spec, PathItem: pathItem, Operation: pathItem.GetOperation(c.Request.Method)},
 			Options: options,
 		})
+		if err == nil && !options.ExcludeRequestBody {
+			err = checkSingleJSONValue(c.Request)
+		}
 		if err != nil {
 			writeRequestError(c, err)
 		}
 	}
+}
+
+// checkSingleJSONValue rejects data after the first value, which the validator's decoder ignores.
+// The validator sets GetBody when it has read a body.
+func checkSingleJSONValue(request *http.Request) error {
+	if request.GetBody == nil {
+		return nil
+	}
+	body, err := request.GetBody()
+	if err != nil {
+		return err
+	}
+	data, err := io.ReadAll(body)
+	if err == nil && !json.Valid(data) {
+		return errors.New("request body has data after the JSON value")
+	}
+	return err
 }
 
 // describeSchemaError omits the schema and the rejected value, which the default message prints.
