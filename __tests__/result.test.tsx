@@ -28,7 +28,7 @@ async function openResult(
 
 /** Every host element with its props and text, without the identifiers that differ on each launch. */
 function serializeTree(): string {
-  const volatileProps = ['_owner', 'screenId', 'nativeID', 'brushRef', 'clipPath', 'name'];
+  const volatileProps = ['screenId', 'brushRef', 'clipPath', 'name'];
   return JSON.stringify(screen.toJSON(), (key, value) =>
     volatileProps.includes(key) ? undefined : value,
   );
@@ -107,6 +107,7 @@ describe('for a free user', () => {
     }
 
     expect(trees[0]).toContain('Overall: 76 out of 100');
+    expect(trees[0]).toContain('"d":"M'); // The rings' arcs are part of the comparison.
     expect(trees[1]).toBe(trees[0]);
   });
 

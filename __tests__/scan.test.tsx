@@ -2,7 +2,13 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 
 import { SAMPLE_ANALYSIS } from '../dev/sampleData/scans';
-import { flushUpdates, pressButton, relaunchApp, renderApp } from '../dev/testing/renderApp';
+import {
+  flushUpdates,
+  openTab,
+  pressButton,
+  relaunchApp,
+  renderApp,
+} from '../dev/testing/renderApp';
 import { deferNextCall, NO_SCAN_DATA, ONE_SAVED_SCAN, readScanData } from '../dev/testing/scanData';
 import { failNextScan, openCrop, runScan } from '../dev/testing/scanFlow';
 import { SHAPE_LABELS } from '../src/config/labels';
@@ -59,6 +65,16 @@ describe('a successful scan', () => {
     await pressAndroidBack();
 
     expect(screen.getByRole('button', { name: 'Start scan' })).toBeOnTheScreen();
+  });
+
+  it('leads back to the tab that started it', async () => {
+    await renderApp();
+    await openTab('History');
+    await runScan();
+
+    await pressButton('Back');
+
+    expect(screen.getByRole('tab', { name: 'History' })).toBeSelected();
   });
 
   it('sends one request for a double tap', async () => {
@@ -241,9 +257,10 @@ describe('leaving the flow', () => {
     deferNextCall(services.api.analyzePhoto);
     await runScan('Camera');
 
-    for (const _route of ['Analyzing', 'Crop', 'Camera', 'ScanSource']) {
-      await pressAndroidBack();
-    }
+    await pressAndroidBack(); // Leaves Analyzing.
+    await pressAndroidBack(); // Leaves Crop.
+    await pressAndroidBack(); // Leaves Camera.
+    await pressAndroidBack(); // Leaves Scan source.
 
     expect(screen.getByText('1 free scan left')).toBeOnTheScreen();
     expect(await readScanData(services)).toEqual(NO_SCAN_DATA);

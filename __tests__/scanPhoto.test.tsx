@@ -164,6 +164,15 @@ describe('Camera', () => {
     expect(await readScanData(services)).toEqual(NO_SCAN_DATA);
   });
 
+  it('stops while the library covers it', async () => {
+    const { camera, photos } = await openCamera();
+    deferNextCall(photos.pickFromLibrary);
+
+    await pressButton('Choose from library');
+
+    expect(camera.isActive).toBe(false);
+  });
+
   it('has a shortcut to the library', async () => {
     await openCamera();
 

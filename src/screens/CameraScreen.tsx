@@ -17,7 +17,7 @@ import { useServices } from '../hooks/useServices';
 export function CameraScreen(): ReactElement {
   const { CameraView } = useServices().camera;
   const insets = useSafeAreaInsets();
-  const { cropPhoto, openLibrary } = useScanNavigation();
+  const { cropPhoto, openLibrary, isLibraryOpen } = useScanNavigation();
   const { status, viewProps, capturePhoto, restartCamera } = useCameraCapture(uri =>
     cropPhoto('camera', uri),
   );
@@ -48,7 +48,7 @@ export function CameraScreen(): ReactElement {
   }
   return (
     <View style={screenStyles.root}>
-      <CameraView {...viewProps} />
+      <CameraView {...viewProps} isActive={viewProps.isActive && !isLibraryOpen} />
       <CameraGuide />
       <View style={[styles.controls, { paddingTop: insets.top }]}>
         <ScreenHeader title="Take a selfie" dismissal="close" />

@@ -22,7 +22,11 @@ export function CropScreen({ navigation }: RootScreenProps<'Crop'>): ReactElemen
   const canStartScan = useAppSelector(selectCanStartScan);
 
   // The photo exists only while this route does, however the user leaves it.
-  useEffect(() => () => void dispatch(discardPhoto()), [dispatch]);
+  useEffect(() => {
+    return () => {
+      void dispatch(discardPhoto());
+    };
+  }, [dispatch]);
 
   function startAnalysis(cropRect: CropRect): void {
     dispatch(cropConfirmed(cropRect));

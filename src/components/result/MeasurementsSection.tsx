@@ -12,7 +12,8 @@ import { Section } from '../Section';
 import { MeasurementFigure } from './MeasurementFigure';
 
 const MARKER_SIZE = 14;
-const NARROW_SCREEN_WIDTH = 375;
+/** Below this, a large figure would push the longest label's value onto a second line. */
+const LARGE_FIGURE_MIN_SCREEN_WIDTH = 375;
 
 interface MeasurementsSectionProps {
   scan: Scan;
@@ -23,7 +24,7 @@ interface MeasurementRowProps extends MeasurementsSectionProps {
 }
 
 function MeasurementRow({ scan, name }: MeasurementRowProps): ReactElement {
-  const figureSize = useWindowDimensions().width < NARROW_SCREEN_WIDTH ? 56 : 80;
+  const figureSize = useWindowDimensions().width < LARGE_FIGURE_MIN_SCREEN_WIDTH ? 56 : 80;
   const { valueText, lowText, highText, positionText, markerFraction } = describeMeasurement(
     name,
     scan.measurements[name],

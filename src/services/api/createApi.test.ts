@@ -12,8 +12,8 @@ import type { Api } from '../../types/services/api';
 import { createPhotoForm } from './createPhotoForm';
 
 Object.assign(globalThis, {
-  XMLHttpRequest: require('react-native/Libraries/Network/XMLHttpRequest').default,
-  FormData: require('react-native/Libraries/Network/FormData').default,
+  XMLHttpRequest: jest.requireActual('react-native/Libraries/Network/XMLHttpRequest').default,
+  FormData: jest.requireActual('react-native/Libraries/Network/FormData').default,
 });
 // axios looks for XMLHttpRequest when it loads.
 const { createApi } = require('./createApi') as typeof import('./createApi');
