@@ -84,11 +84,7 @@ export function HabitWeekdaysField({ form }: FieldProps): ReactElement {
               style={styles.weekdayTarget}
             >
               <View style={[styles.weekday, isSelected && styles.selectedWeekday]}>
-                <AppText
-                  variant="label"
-                  maxFontSizeMultiplier={1.2}
-                  color={isSelected ? 'textOnAccent' : 'text'}
-                >
+                <AppText variant="micro" color={isSelected ? 'textOnAccent' : 'text'}>
                   {WEEKDAY_LABELS[weekday].slice(0, 2)}
                 </AppText>
               </View>
@@ -133,8 +129,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   weekday: {
-    width: 40,
-    height: 40,
+    width: 38,
+    height: 38,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.capsule,

@@ -11,6 +11,7 @@ import {
 import type { Habit } from '../../types/plan';
 import type { LocalDate } from '../../types/time';
 import { formatLocalDate } from '../../utils/calendar';
+import { formatCount } from '../../utils/format';
 import { describeHabit } from '../../utils/habitAgenda';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
@@ -52,7 +53,7 @@ export function HabitsSection({ onEdit }: HabitsSectionProps): ReactElement {
         <Notice
           icon="fire"
           tone="gold"
-          message={`Forgot to check something off? Edit yesterday to keep your ${interruptedStreak}-day streak.`}
+          message={`Forgot to check something off? Edit yesterday to keep your streak of ${formatCount(interruptedStreak, 'day')}.`}
         />
       )}
       <AgendaCard agenda={agenda} dayName={isYesterday ? 'yesterday' : 'today'} onEdit={onEdit} />

@@ -4,13 +4,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { SHAPE_LABELS } from '../../config/labels';
 import { PROGRAMS } from '../../config/plan/programs';
-import { colors, spacing } from '../../config/theme';
+import { colors, radii, spacing } from '../../config/theme';
 import type { PlanInputs } from '../../types/planContent';
 import { choosePlanFocus } from '../../utils/planContent';
 import { AppText } from '../AppText';
 import { TouchableCard } from '../Card';
 import { Icon } from '../Icon';
-import { ShapeIcon } from '../illustrations/ShapeIcon';
+import { HeadIllustration } from '../illustrations/HeadIllustration';
 
 interface PlanFocusCardProps {
   inputs: PlanInputs;
@@ -29,7 +29,9 @@ export function PlanFocusCard({ inputs }: PlanFocusCardProps): ReactElement {
       style={styles.card}
     >
       <View style={styles.header}>
-        <ShapeIcon shape={inputs.faceShape} size={40} color={colors.accent} />
+        <View style={styles.portrait}>
+          <HeadIllustration shape={inputs.faceShape} size={48} />
+        </View>
         <View style={styles.text}>
           <AppText variant="caption" color="accent">
             Built for your {SHAPE_LABELS[inputs.faceShape]} result
@@ -48,5 +50,6 @@ export function PlanFocusCard({ inputs }: PlanFocusCardProps): ReactElement {
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, borderColor: colors.accentBorder },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  portrait: { borderRadius: radii.md, overflow: 'hidden' },
   text: { flex: 1 },
 });

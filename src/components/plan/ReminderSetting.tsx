@@ -4,8 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../config/theme';
 import { useReminderSetting } from '../../hooks/useReminderSetting';
 import { useServices } from '../../hooks/useServices';
+import { AppText } from '../AppText';
 import { Button } from '../Button';
-import { ListRow } from '../ListRow';
+import { IconDisc } from '../IconDisc';
 import { Notice } from '../Notice';
 import { SwitchRow } from './SwitchRow';
 
@@ -22,13 +23,13 @@ export function ReminderSetting(): ReactElement {
         onToggle={toggle}
       />
       {time !== null && (
-        <ListRow
-          icon="clock-outline"
-          title="Time"
-          trailing={
-            <reminders.TimePicker label="Reminder time" time={time} onChange={changeTime} />
-          }
-        />
+        <View style={styles.timeRow}>
+          <IconDisc name="clock-outline" tone="neutral" />
+          <AppText variant="cardTitle" style={styles.timeLabel}>
+            Time
+          </AppText>
+          <reminders.TimePicker label="Reminder time" time={time} onChange={changeTime} />
+        </View>
       )}
       {isBlocked && (
         <Notice
@@ -52,5 +53,8 @@ export function ReminderSetting(): ReactElement {
 
 const styles = StyleSheet.create({
   container: { gap: spacing.md },
+  // With large text the picker moves to its own line.
+  timeRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.md },
+  timeLabel: { flexGrow: 1 },
   action: { alignSelf: 'flex-start', marginTop: spacing.xs },
 });

@@ -29,7 +29,7 @@ export function StreakCard(): ReactElement {
             <AppText variant="cardTitle">day streak</AppText>
           </View>
           <AppText variant="detail">
-            {best > 0 ? `Best: ${formatCount(best, 'day')}` : 'Finish today to start it'}
+            {best > 0 ? `Best: ${formatCount(best, 'day')}` : 'Start one today'}
           </AppText>
         </View>
         <IconButton

@@ -14,7 +14,6 @@ import type { Clock, Unsubscribe } from '../../types/services/device';
 import type { Reminders } from '../../types/services/reminders';
 import { getNextOccurrence } from '../../utils/reminderTime';
 import { createSerialQueue } from '../../utils/serialQueue';
-import { createClock } from '../clock/createClock';
 import { TimePicker } from './TimePicker';
 
 /** A trigger replaces the one with the same ID, so there is never more than one. */
@@ -59,7 +58,7 @@ async function createTrigger(clock: Clock, time: string): Promise<void> {
  * Call it once, while the entry point loads: Android runs the background handler without
  * rendering the app.
  */
-export function createReminders(clock: Clock = createClock()): Reminders {
+export function createReminders(clock: Clock): Reminders {
   // Scheduling takes two native calls, and a later cancellation must not run between them.
   const enqueue = createSerialQueue();
   let pressListener: (() => void) | null = null;
