@@ -39,6 +39,7 @@ export function ScanThumbnail({
             // A disk cache would keep a copy after the scan is deleted.
             cachePolicy="memory"
             recyclingKey={scan.id}
+            testID="thumbnail"
             onError={() => setMissingPath(scan.thumbnailPath)}
             style={StyleSheet.absoluteFill}
           />
