@@ -63,6 +63,11 @@ interface ReactFiber {
 /** Enlarges the text now on screen as a phone does at a 200% text size. Call it last in a test. */
 export async function emulateLargeText(page: Page): Promise<void> {
   await page.evaluate(() => {
+    document.documentElement.dataset.fontScale = '2';
+    window.visualViewport?.dispatchEvent(new Event('resize'));
+  });
+  await page.waitForTimeout(ANIMATION_TIMEOUT_MS);
+  await page.evaluate(() => {
     // react-native-web drops `maxFontSizeMultiplier`, so it is read from the element's React props.
     function getFontScale(element: HTMLElement): number {
       const entry = Object.entries(element).find(([key]) => key.startsWith('__reactFiber'));

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { spacing } from '../config/theme';
+import { sizes, spacing } from '../config/theme';
 import { MaxFontScaleContext } from './AppText';
 
 /** A header does not scroll, so at full scale it would leave no room for the content. */
@@ -22,7 +22,7 @@ export function HeaderBar({ children, style }: HeaderBarProps): ReactElement {
 
 const styles = StyleSheet.create({
   bar: {
-    minHeight: 60,
+    minHeight: sizes.headerHeight,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,

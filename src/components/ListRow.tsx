@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../config/theme';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { IconDisc } from './IconDisc';
@@ -26,9 +27,10 @@ export function ListRow({
   onPress,
   trailing,
 }: ListRowProps): ReactElement {
+  const isLargeText = useIsLargeText();
   const content = (
     <>
-      <IconDisc name={icon} tone={tone} />
+      {!isLargeText && <IconDisc name={icon} tone={tone} />}
       <View style={styles.text}>
         <AppText variant="cardTitle" color={tone === 'error' ? 'error' : 'text'}>
           {title}

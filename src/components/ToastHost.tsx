@@ -3,7 +3,7 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import Animated, { FadeInUp, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { colors, durationsMs, radii, spacing } from '../config/theme';
+import { colors, durationsMs, radii, sizes, spacing } from '../config/theme';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { selectToast, toastDismissed } from '../store/slices/toastSlice';
 import { AppText } from './AppText';
@@ -20,7 +20,8 @@ const VISIBLE_DURATIONS_MS = { success: 3000, info: 4000, error: 6000 } as const
 export function ToastHost(): ReactElement | null {
   const dispatch = useAppDispatch();
   const toast = useAppSelector(selectToast);
-  const top = useSafeAreaInsets().top + spacing.sm;
+  // Below the header, so that Back and Close stay reachable.
+  const top = useSafeAreaInsets().top + sizes.headerHeight;
 
   useEffect(() => {
     if (!toast) {

@@ -64,6 +64,7 @@ export const radii = { sm: 8, md: 12, lg: 16, card: 20, sheet: 24, capsule: 999 
 export const sizes = {
   touchTarget: 44,
   button: 52,
+  headerHeight: 60,
   tabBarHeight: 64,
   tabBarMaxWidth: 360,
   /** Screens shorter than this use smaller illustrations. */
