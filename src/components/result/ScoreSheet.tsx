@@ -47,7 +47,7 @@ export function ScoreSheet({
       {!isLocked && (
         <Footnote
           icon="camera-retake-outline"
-          text={`A retake alone can move it by about ${formatCount(retakeNoise, 'point')}.`}
+          text={`A retake alone can move it by up to about ${formatCount(retakeNoise, 'point')}.`}
         />
       )}
     </Sheet>

@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SCORE_LABELS } from '../../config/labels';
 import { spacing } from '../../config/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { usePaywall } from '../../hooks/usePaywall';
 import { useAppSelector } from '../../store/hooks';
 import { selectCanSeeAllScores, selectVisibleScores } from '../../store/selectors/gates';
@@ -24,6 +25,7 @@ interface ScoresSectionProps {
 export function ScoresSection({ scan }: ScoresSectionProps): ReactElement {
   const openPaywall = usePaywall();
   const ringSize = Math.round(useWindowDimensions().width * RING_WIDTH_FRACTION);
+  const isLargeText = useIsLargeText();
   const scores = useAppSelector(state => selectVisibleScores(state, scan));
   const canSeeAll = useAppSelector(selectCanSeeAllScores);
   // The name outlives `isVisible`, so the sheet keeps its content while it slides out.
@@ -48,7 +50,7 @@ export function ScoresSection({ scan }: ScoresSectionProps): ReactElement {
               aria-label={`${SCORE_LABELS[name]}: ${name in scores ? `${scores[name]} out of 100` : 'locked'}`}
               accessibilityHint="Shows what this score measures"
               onPress={() => setSheet({ name, isVisible: true })}
-              style={styles.cell}
+              style={[styles.cell, isLargeText && styles.wideCell]}
             >
               <ScoreRing score={scores[name]} size={ringSize} />
               <AppText variant="caption" color="textBody" isCentered>
@@ -82,6 +84,7 @@ export function ScoresSection({ scan }: ScoresSectionProps): ReactElement {
 const styles = StyleSheet.create({
   card: { gap: spacing.lg, paddingTop: spacing.screen, marginBottom: spacing.sm },
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.lg },
-  // Three columns, or fewer when large text widens a label.
+  // A label wider than its column wraps the cell onto the next row.
   cell: { flexGrow: 1, minWidth: '33%', alignItems: 'center', gap: spacing.sm },
+  wideCell: { minWidth: '100%', flexDirection: 'row', gap: spacing.md },
 });

@@ -66,7 +66,7 @@ export function CropEditor({
         <CropButtons photo={photo} crop={crop} />
         <Button
           label="Analyze"
-          icon="face-recognition"
+          icon="line-scan"
           onPress={() => onConfirm(roundCrop(crop.get(), photo))}
         />
       </ScreenFooter>

@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { spacing } from '../../config/theme';
 import { useIsCompactScreen } from '../../hooks/useIsCompactScreen';
 import { AppText } from '../AppText';
 import { PhotoGuide } from './PhotoGuide';
@@ -15,7 +17,15 @@ export function ScanIntroduction(): ReactElement {
       </AppText>
       {isCompact && <ScanTerms />}
       <PhotoGuide />
-      {!isCompact && <ScanTerms />}
+      {!isCompact && (
+        <View style={styles.bottomTerms}>
+          <ScanTerms />
+        </View>
+      )}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  bottomTerms: { marginTop: 'auto', gap: spacing.md },
+});
