@@ -7,7 +7,8 @@ import { AppText } from './AppText';
 import { SceneIllustration, type SceneName } from './illustrations/SceneIllustration';
 
 interface EmptyStateProps {
-  scene: SceneName;
+  /** A scene's name, or another picture. */
+  scene: SceneName | ReactElement;
   title: string;
   message: string;
   /** The next step. Omit it when the screen pins its action in the footer. */
@@ -19,7 +20,11 @@ export function EmptyState({ scene, title, message, children }: EmptyStateProps)
   const isCompact = useIsCompactScreen();
   return (
     <View style={styles.container}>
-      <SceneIllustration name={scene} size={isCompact ? 140 : 220} />
+      {typeof scene === 'string' ? (
+        <SceneIllustration name={scene} size={isCompact ? 140 : 220} />
+      ) : (
+        scene
+      )}
       <View style={styles.text}>
         <AppText variant={isCompact ? 'title' : 'headline'} role="heading" isCentered>
           {title}

@@ -23,7 +23,7 @@ export const RENEWAL_TERMS = 'Auto-renews until you cancel in the store';
 /** A feature is emphasized when one of its `reasons` opened the paywall. */
 export const PRO_FEATURES = [
   {
-    icon: 'face-recognition',
+    icon: 'camera-outline',
     label: `Unlimited scans (fair use: ${PRO_DAILY_SCANS} a day)`,
     reasons: ['scans'],
   },
