@@ -67,6 +67,6 @@ test.describe('in New York', () => {
     await openTab(page, 'Plan');
 
     await expect(page.getByRole('heading', { name: '3 day streak' })).toBeVisible();
-    await expect(page.getByText('Monday, Mar 15')).toBeVisible();
+    await expect(page.getByText('Mon, Mar 15')).toBeVisible();
   });
 });

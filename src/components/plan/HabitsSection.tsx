@@ -37,7 +37,7 @@ export function HabitsSection({ onEdit }: HabitsSectionProps): ReactElement {
   return (
     <Section
       title={isYesterday ? 'Yesterday' : 'Today'}
-      subtitle={formatLocalDate(agenda.date, 'EEEE, MMM d')}
+      subtitle={formatLocalDate(agenda.date, 'EEE, MMM d')}
       action={
         (isYesterday || yesterdayAgenda.dueCount > 0) && (
           <Button
@@ -78,5 +78,5 @@ export function HabitsSection({ onEdit }: HabitsSectionProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  action: { maxWidth: '50%', marginRight: -spacing.sm },
+  action: { maxWidth: '56%', marginRight: -spacing.sm },
 });

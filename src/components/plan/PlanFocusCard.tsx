@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { SHAPE_LABELS } from '../../config/labels';
 import { PROGRAMS } from '../../config/plan/programs';
 import { colors, radii, spacing } from '../../config/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { PlanInputs } from '../../types/planContent';
 import { choosePlanFocus } from '../../utils/planContent';
 import { AppText } from '../AppText';
@@ -18,6 +19,7 @@ interface PlanFocusCardProps {
 
 export function PlanFocusCard({ inputs }: PlanFocusCardProps): ReactElement {
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const { programOrder, reason } = choosePlanFocus(inputs);
   const [kind = 'skincare'] = programOrder;
   const title = `Start with ${PROGRAMS[kind].title}`;
@@ -29,9 +31,11 @@ export function PlanFocusCard({ inputs }: PlanFocusCardProps): ReactElement {
       style={styles.card}
     >
       <View style={styles.header}>
-        <View style={styles.portrait}>
-          <HeadIllustration shape={inputs.faceShape} size={48} />
-        </View>
+        {!isLargeText && (
+          <View style={styles.portrait}>
+            <HeadIllustration shape={inputs.faceShape} size={48} />
+          </View>
+        )}
         <View style={styles.text}>
           <AppText variant="caption" color="accent">
             Built for your {SHAPE_LABELS[inputs.faceShape]} result

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { gradients, spacing } from '../../config/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { Program } from '../../types/planContent';
 import { AppText } from '../AppText';
 import { Card } from '../Card';
@@ -16,6 +17,7 @@ interface ProgramHeaderProps {
 }
 
 export function ProgramHeader({ program }: ProgramHeaderProps): ReactElement {
+  const isLargeText = useIsLargeText();
   const { kind, summary, completedDayCount, dayCount, weeks } = program;
   const { icon, tone } = PROGRAM_APPEARANCE[kind];
   if (!program.currentDay) {
@@ -33,7 +35,7 @@ export function ProgramHeader({ program }: ProgramHeaderProps): ReactElement {
   return (
     <View style={styles.header}>
       <View style={styles.row}>
-        <IconDisc name={icon} tone={tone} size={48} />
+        {!isLargeText && <IconDisc name={icon} tone={tone} size={48} />}
         <View style={styles.text}>
           <AppText variant="cardTitle">{summary}</AppText>
           <AppText variant="detail">

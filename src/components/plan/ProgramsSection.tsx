@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../config/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useAppSelector } from '../../store/hooks';
 import { selectUnlockedProgramDayCount } from '../../store/selectors/gates';
 import { selectPrograms } from '../../store/selectors/plan';
@@ -18,6 +19,7 @@ import { PROGRAM_APPEARANCE } from './programAppearance';
 
 function ProgramCard({ program }: { program: Program }): ReactElement {
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const { kind, title, completedDayCount, dayCount, currentDay } = program;
   const { icon, tone } = PROGRAM_APPEARANCE[kind];
   const detail = completedDayCount === 0 ? program.summary : describeProgress(program);
@@ -28,7 +30,7 @@ function ProgramCard({ program }: { program: Program }): ReactElement {
       onPress={() => navigation.navigate('Program', { kind })}
     >
       <View style={styles.row}>
-        <IconDisc name={icon} tone={tone} size={44} />
+        {!isLargeText && <IconDisc name={icon} tone={tone} size={44} />}
         <View style={styles.grow}>
           <AppText variant="cardTitle">{title}</AppText>
           <AppText variant="detail">{detail}</AppText>

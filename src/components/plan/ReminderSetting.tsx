@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../config/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useReminderSetting } from '../../hooks/useReminderSetting';
 import { useServices } from '../../hooks/useServices';
 import { AppText } from '../AppText';
@@ -11,6 +12,7 @@ import { Notice } from '../Notice';
 import { SwitchRow } from './SwitchRow';
 
 export function ReminderSetting(): ReactElement {
+  const isLargeText = useIsLargeText();
   const { device, reminders } = useServices();
   const { time, isBlocked, toggle, changeTime } = useReminderSetting();
   return (
@@ -24,7 +26,7 @@ export function ReminderSetting(): ReactElement {
       />
       {time !== null && (
         <View style={styles.timeRow}>
-          <IconDisc name="clock-outline" tone="neutral" />
+          {!isLargeText && <IconDisc name="clock-outline" tone="neutral" />}
           <AppText variant="cardTitle" style={styles.timeLabel}>
             Time
           </AppText>

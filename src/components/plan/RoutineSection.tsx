@@ -35,7 +35,7 @@ export function RoutineSection({ inputs }: RoutineSectionProps): ReactElement {
       action={
         <Button
           variant="text"
-          label={inputs.skinType ? 'Edit profile' : 'Personalize'}
+          label={inputs.skinType ? 'Edit profile' : 'Set skin type'}
           onPress={() => navigation.navigate('StyleProfile')}
           style={styles.action}
         />

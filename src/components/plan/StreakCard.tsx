@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { gradients, spacing } from '../../config/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useAppSelector } from '../../store/hooks';
 import { selectRecentDays, selectStreak } from '../../store/selectors/habits';
 import { formatCount } from '../../utils/format';
@@ -15,6 +16,7 @@ import { StreakCalendar } from './StreakCalendar';
 import { WeekStrip } from './WeekStrip';
 
 export function StreakCard(): ReactElement {
+  const isLargeText = useIsLargeText();
   const { current, best } = useAppSelector(selectStreak);
   const recentDays = useAppSelector(selectRecentDays);
   const [isCalendarVisible, setIsCalendarVisible] = useState(false);
@@ -22,7 +24,7 @@ export function StreakCard(): ReactElement {
     <Card style={styles.card}>
       <GradientFill colors={gradients.glow} direction="diagonal" />
       <View style={styles.header}>
-        <IconDisc name="fire" tone={current > 0 ? 'gold' : 'neutral'} size={56} />
+        {!isLargeText && <IconDisc name="fire" tone={current > 0 ? 'gold' : 'neutral'} size={56} />}
         <View style={styles.text}>
           <View accessible role="heading" aria-label={`${current} day streak`} style={styles.count}>
             <AppText variant="display">{current}</AppText>
