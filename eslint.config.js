@@ -72,7 +72,13 @@ module.exports = [
     languageOptions: { globals: { jest: 'readonly' } },
   },
   {
-    files: ['scripts/**', 'dev/fakeServer/main.ts', 'dev/preview/**', '**/*.benchmark.{ts,tsx}'],
+    files: [
+      'scripts/**',
+      'e2e/benchmark/**',
+      'dev/fakeServer/main.ts',
+      'dev/preview/**',
+      '**/*.benchmark.{ts,tsx}',
+    ],
     rules: { 'no-console': 'off' },
   },
 ];

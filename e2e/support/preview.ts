@@ -8,8 +8,8 @@ import type { TabParamList } from '../../src/types/navigation';
 export const PORTRAIT_PATH = path.join(__dirname, '../../dev/sampleData/portrait.jpg');
 
 export interface OpenPreviewOptions extends PreviewOptions {
-  /** The time at which the page's clock starts, as ISO 8601. */
-  startTime?: string;
+  /** The time at which the page's clock starts, as ISO 8601. Null keeps the real clock. */
+  startTime?: string | null;
   /** Seeded scans whose thumbnail file does not exist. */
   missingThumbnailScanIds?: string[];
 }
@@ -34,7 +34,9 @@ export async function openPreview(page: Page, options: OpenPreviewOptions = {}):
   // Metro would reload the page in mid-test when a source file changes.
   await page.routeWebSocket(/\/(hot|message)$/, () => {});
   await emulateSafeArea(page);
-  await page.clock.setSystemTime(startTime);
+  if (startTime) {
+    await page.clock.setSystemTime(startTime);
+  }
   await page.addInitScript(
     setup => {
       window.previewOptions = setup.options;
