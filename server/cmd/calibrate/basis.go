@@ -12,10 +12,10 @@ import (
 	"ovalo.app/server/internal/analysis/estimator"
 )
 
-var (
-	componentCount = 150
+const (
+	componentCount = 250
 	// featureMapWeight is the total spread of the feature map relative to the mesh's.
-	featureMapWeight = 0.7
+	featureMapWeight = 0.85
 	// spreadFloor, relative to the mean spread, keeps nearly constant activations from being amplified.
 	spreadFloor = 0.3
 	// significantDigitCount keeps the coefficients file small, at no measurable cost in accuracy.

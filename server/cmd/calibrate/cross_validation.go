@@ -16,9 +16,9 @@ import (
 )
 
 const (
-	foldCount = 8
+	foldCount = 6
 	// partitionCount is the number of random partitions into folds. Figures are their mean.
-	partitionCount = 1
+	partitionCount = 2
 	// retakeNoiseQuantile is the share of retakes whose score difference is within the retake noise.
 	retakeNoiseQuantile = 0.8
 )

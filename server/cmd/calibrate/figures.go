@@ -71,6 +71,7 @@ func listAccuracyFigures(samples sampleSet, predicted predictions) []figure {
 	return slices.Concat(
 		listMeasurementFigures(samples.selectNeutral(), predicted),
 		listShapeFigures(samples, predicted),
+		listConsistencyFigures(samples.selectPortraits(), predicted),
 		listRepeatabilityFigures(samples, predicted),
 		listConfidenceFigures(samples, predicted),
 		listScoreFigures(samples.selectNeutral(), predicted),
@@ -104,6 +105,32 @@ func listShapeFigures(samples sampleSet, predicted predictions) []figure {
 		figures = append(figures,
 			figure{fmt.Sprintf("%s: share of the studio's people, %%", shape), calculatePercent(samples.selectNeutral(), hasShape)},
 			figure{fmt.Sprintf("%s: share of all portraits, %%", shape), calculatePercent(samples.selectPortraits(), hasShape)})
+	}
+	return figures
+}
+
+// listConsistencyFigures reports how often each shape's defining measurement is on its side of the median.
+func listConsistencyFigures(portraits sampleSet, predicted predictions) []figure {
+	definitions := []struct {
+		shape    face.Shape
+		getValue func(face.Measurements) float64
+	}{
+		{face.Round, func(m face.Measurements) float64 { return -m.FaceLengthToWidth }},
+		{face.Square, func(m face.Measurements) float64 { return -m.JawAngleDeg }},
+		{face.Heart, func(m face.Measurements) float64 { return m.ForeheadToJaw }},
+		{face.Diamond, func(m face.Measurements) float64 { return m.CheekboneToJaw }},
+		{face.Oblong, func(m face.Measurements) float64 { return m.FaceLengthToWidth }},
+		{face.Triangle, func(m face.Measurements) float64 { return -m.ForeheadToJaw }},
+	}
+	var figures []figure
+	for _, definition := range definitions {
+		getValue := func(x *sample) float64 { return definition.getValue(predicted[x].Profile.Measurements) }
+		median := calculateQuantile(mapSlice(portraits, getValue), 0.5)
+		members := portraits.filter(func(x *sample) bool { return predicted[x].Profile.Shape == definition.shape })
+		figures = append(figures, figure{
+			fmt.Sprintf("%s: agrees with its defining measurement, %%", definition.shape),
+			calculatePercent(members, func(x *sample) bool { return getValue(x) > median }),
+		})
 	}
 	return figures
 }

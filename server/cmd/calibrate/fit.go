@@ -11,9 +11,6 @@ import (
 	"ovalo.app/server/internal/face"
 )
 
-var measurementPenalty = penalty{smile: 3, day: 0.7, variation: 3, ridge: 0.002}
-var hairlinePenalty = penalty{smile: 1, day: 0.1, variation: 1, ridge: 0.002}
-
 // shapeFitter fits linear models of the shape features, by way of their principal components.
 type shapeFitter struct {
 	basis *basis
@@ -34,10 +31,7 @@ func fitCoefficients(samples sampleSet) (*estimator.Coefficients, error) {
 	if err != nil {
 		return nil, err
 	}
-	return fitWith(shapeFitter{basis: components, space: components.newProjectedSpace(samples)}, samples)
-}
-
-func fitWith(fitter shapeFitter, samples sampleSet) (*estimator.Coefficients, error) {
+	fitter := shapeFitter{basis: components, space: components.newProjectedSpace(samples)}
 	coefficients := &estimator.Coefficients{}
 	// Each step can use the coefficients of the steps before it.
 	for _, fitStep := range []func(*estimator.Coefficients, shapeFitter, sampleSet) error{
@@ -51,12 +45,13 @@ func fitWith(fitter shapeFitter, samples sampleSet) (*estimator.Coefficients, er
 }
 
 func fitMeasurements(coefficients *estimator.Coefficients, fitter shapeFitter, samples sampleSet) error {
+	weights := penalty{smile: 5, day: 1.2, variation: 10, ridge: 0.002}
 	neutral := samples.selectNeutral()
 	templated := slices.Concat(neutral, samples.filter(func(x *sample) bool { return x.variation == stretchedVariation }))
 	var lowerQuartiles, upperQuartiles [estimator.MeasurementCount]float64
 	for index := range coefficients.LogMeasurements {
 		getTarget := func(x *sample) float64 { return x.template.calculateLogMeasurements()[index] }
-		model, err := fitter.regress(templated, getTarget, measurementPenalty)
+		model, err := fitter.regress(templated, getTarget, weights)
 		if err != nil {
 			return err
 		}
@@ -77,7 +72,7 @@ func fitHairline(coefficients *estimator.Coefficients, fitter shapeFitter, sampl
 		top := x.extraction.Mesh.Project(mesh.ForeheadTop)
 		up := r2.Sub(top, x.extraction.Mesh.Project(mesh.Chin))
 		return r2.Dot(r2.Sub(x.template[hairline], top), up) / r2.Norm2(up)
-	}, hairlinePenalty)
+	}, penalty{smile: 1, day: 0.1, variation: 1, ridge: 0.002})
 	return err
 }
 

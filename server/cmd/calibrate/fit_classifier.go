@@ -11,17 +11,18 @@ import (
 	"ovalo.app/server/internal/analysis/estimator"
 )
 
-var (
+const (
 	// definedShapeShare is the share of all portraits that Diamond and Triangle each receive.
 	definedShapeShare = 0.03
 	// Among ordinary people, the share of each learned shape is kept within these bounds.
-	minShapeShare = 0.04
-	maxShapeShare = 0.29
+	minShapeShare = 0.03
+	maxShapeShare = 0.28
 	offsetStep    = 0.01
 	maxStepCount  = 500
-	classPenalty  = penalty{smile: 70, day: 3, variation: 20, ridge: 0.06}
-	initial       estimator.Logits
-	balance       = 0.7
+	// heartOffset returns to Heart the share that the classifier's contradiction penalty takes.
+	heartOffset = 0.3
+	// setOffsetWeight penalizes the direction from the labelled photos to the studio's.
+	setOffsetWeight = 1.3
 )
 
 func fitClassifier(coefficients *estimator.Coefficients, fitter shapeFitter, samples sampleSet) error {
@@ -39,7 +40,7 @@ func fitClassifier(coefficients *estimator.Coefficients, fitter shapeFitter, sam
 		values := mapSlice(portraits, func(e estimator.Evidence) float64 { return e.ListLogProportions()[index] })
 		classifier.ProportionScales[index] = estimator.Scale{Center: calculateQuantile(values, 0.5), Spread: stat.StdDev(values, nil)}
 	}
-	classifier.Offsets = initial
+	classifier.Offsets[estimator.HeartIndex] = heartOffset
 	setDefinedShapeOffsets(classifier, portraits)
 	balanceLearnedShapes(classifier, mapSlice(samples.selectPhotos(studioSet), predictEvidence))
 	return nil
@@ -54,11 +55,12 @@ func fitDiscriminants(components *space, samples sampleSet) ([]estimator.LinearM
 	for _, member := range labelled {
 		classes[member.shapeIndex] = append(classes[member.shapeIndex], member)
 	}
-	covariance := components.addPenalty(calculateWithinClassCovariance(components, classes), classPenalty)
+	weights := penalty{smile: 45, day: 2, variation: 40, ridge: 0.03}
+	covariance := components.addPenalty(calculateWithinClassCovariance(components, classes), weights)
 	// The labelled photos differ from the studio's in lens, pose and makeup, which is not shape.
 	labelledMean := components.calculateMean(labelled)
 	setOffset := subtract(components.calculateMean(samples.selectNeutral()), labelledMean)
-	covariance.SymRankOne(covariance, balance, mat.NewVecDense(len(setOffset), setOffset))
+	covariance.SymRankOne(covariance, setOffsetWeight, mat.NewVecDense(len(setOffset), setOffset))
 
 	// The class means span one dimension fewer than there are classes.
 	directions := make([][]float64, len(classes)-1)

@@ -10,17 +10,15 @@ import (
 	"ovalo.app/server/internal/analysis/estimator"
 )
 
-var definitionPenalty = penalty{smile: 4, day: 1, variation: 6, group: 40, ridge: 0.005}
-var skinPenalty = penalty{smile: 1, day: 0.5, variation: 12, group: 20}
-
 func fitScorer(coefficients *estimator.Coefficients, fitter shapeFitter, samples sampleSet) (err error) {
 	scorer, neutral := &coefficients.Scorer, samples.selectNeutral()
+	weights := penalty{smile: 4, day: 1, variation: 10, group: 40, ridge: 0.005}
 	getJawline := func(x *sample) float64 { return x.template.calculateJawlineDefinition() }
-	if scorer.Jawline, err = fitter.regress(neutral, getJawline, definitionPenalty); err != nil {
+	if scorer.Jawline, err = fitter.regress(neutral, getJawline, weights); err != nil {
 		return err
 	}
 	getCheekbones := func(x *sample) float64 { return x.template.calculateCheekboneProminence() }
-	if scorer.Cheekbones, err = fitter.regress(neutral, getCheekbones, definitionPenalty); err != nil {
+	if scorer.Cheekbones, err = fitter.regress(neutral, getCheekbones, weights); err != nil {
 		return err
 	}
 	if scorer.SkinUnevenness, err = fitSkinModel(samples, estimator.Features.ListSkinTerms); err != nil {
@@ -42,8 +40,10 @@ func fitScorer(coefficients *estimator.Coefficients, fitter shapeFitter, samples
 // fitSkinModel keeps the first term, the unevenness, and subtracts the part of it that the other
 // terms predict across people, groups, retakes and variations.
 func fitSkinModel(samples sampleSet, listTerms func(estimator.Features) []float64) (estimator.LinearModel, error) {
+	samples = samples.filter(func(x *sample) bool { return x.variation == "" || x.isPhotometric })
 	terms := newSpace(samples, func(x *sample) []float64 { return listTerms(x.extraction.Features) })
-	covariance := terms.addPenalty(calculateSecondMoment(terms.listCenteredVectors(samples.selectPhotos(studioSet))), skinPenalty)
+	betweenPeople := calculateSecondMoment(terms.listCenteredVectors(samples.selectPhotos(studioSet)))
+	covariance := terms.addPenalty(betweenPeople, penalty{smile: 1, day: 0.5, variation: 40, group: 14})
 	slopes, err := solve(covariance.SliceSym(1, covariance.SymmetricDim()), mat.Col(nil, 0, covariance)[1:])
 	if err != nil {
 		return estimator.LinearModel{}, err

@@ -27,7 +27,8 @@ const (
 type sample struct {
 	record
 	// variation is empty for an unchanged photo.
-	variation string
+	variation     string
+	isPhotometric bool
 	// extraction is valid if refusal is nil.
 	extraction analysis.Extraction
 	refusal    error
@@ -143,7 +144,7 @@ func extractRecord(ctx context.Context, extractor *analysis.Extractor, directory
 
 	samples, images := sampleSet{}, []image.Image{}
 	for _, varied := range listVariations() {
-		samples = append(samples, &sample{record: source, variation: varied.name})
+		samples = append(samples, &sample{record: source, variation: varied.name, isPhotometric: varied.isPhotometric})
 		images = append(images, varied.apply(photo, source.template, random))
 	}
 	for _, factor := range []float64{drawUniform(random, 0.88, 0.96), drawUniform(random, 1.04, 1.13)} {

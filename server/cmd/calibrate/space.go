@@ -18,7 +18,8 @@ type space struct {
 	smile, day, variation, group *mat.SymDense
 }
 
-// penalty weighs a space's covariances, and the identity, against the fit to the targets.
+// penalty weighs a space's covariances, and the identity, against the fit to the targets. Every
+// penalty in this command was chosen by cross-validation.
 type penalty struct {
 	smile, day, variation, group, ridge float64
 }

@@ -15,24 +15,30 @@ import (
 type variation struct {
 	name  string
 	apply func(photo image.Image, points template, random *rand.Rand) image.Image
+	// isPhotometric is true for a change of light or focus, which the skin model compensates.
+	isPhotometric bool
 }
 
 func listVariations() []variation {
 	return []variation{
-		{"mirrored", mirror},
-		{"tilted", tilt},
-		{"cropped", cropTightly},
-		{"smaller", shrink},
-		{"darker", darken},
-		{"color cast", castColor},
-		{"blurred", blur},
-		{"glasses", drawGlasses},
-		{"beard", drawBeard},
+		{"mirrored", mirror, false},
+		{"tilted", tilt, false},
+		{"cropped", cropTightly, false},
+		{"smaller", shrink, true},
+		{"exposure", changeExposure, true},
+		{"color cast", castColor, true},
+		{"blurred", blur, true},
+		{"glasses", drawGlasses, false},
+		{"beard", drawBeard, false},
 	}
 }
 
 func drawUniform(random *rand.Rand, low, high float64) float64 {
 	return low + (high-low)*random.Float64()
+}
+
+func square(value float64) float64 {
+	return value * value
 }
 
 func mirror(photo image.Image, _ template, _ *rand.Rand) image.Image {
@@ -45,17 +51,17 @@ func tilt(photo image.Image, _ template, random *rand.Rand) image.Image {
 
 func cropTightly(photo image.Image, points template, random *rand.Rand) image.Image {
 	center := r2.Scale(0.5, r2.Add(points[hairline], points[chin]))
-	halfSide := points.measureDistance(hairline, chin) * drawUniform(random, 0.52, 0.65)
+	halfSide := points.measureDistance(hairline, chin) * drawUniform(random, 0.47, 0.6)
 	return imaging.Crop(photo, image.Rect(
 		int(center.X-halfSide), int(center.Y-halfSide), int(center.X+halfSide), int(center.Y+halfSide)))
 }
 
 func shrink(photo image.Image, _ template, random *rand.Rand) image.Image {
-	return imaging.Resize(photo, int(float64(photo.Bounds().Dx())*drawUniform(random, 0.35, 0.8)), 0, imaging.CatmullRom)
+	return imaging.Resize(photo, int(float64(photo.Bounds().Dx())*drawUniform(random, 0.25, 0.8)), 0, imaging.CatmullRom)
 }
 
-func darken(photo image.Image, _ template, random *rand.Rand) image.Image {
-	gain := drawUniform(random, 0.55, 0.85)
+func changeExposure(photo image.Image, _ template, random *rand.Rand) image.Image {
+	gain := drawUniform(random, 0.55, 1.35)
 	return scaleChannels(photo, gain, gain, gain)
 }
 
@@ -72,7 +78,7 @@ func scaleChannels(photo image.Image, red, green, blue float64) image.Image {
 }
 
 func blur(photo image.Image, points template, random *rand.Rand) image.Image {
-	return imaging.Blur(photo, points.measureDistance(leftPupil, rightPupil)*drawUniform(random, 0.004, 0.014))
+	return imaging.Blur(photo, points.measureDistance(leftPupil, rightPupil)*drawUniform(random, 0.005, 0.02))
 }
 
 // drawGlasses adds thick, dark frames with a bridge and arms.
@@ -97,9 +103,9 @@ func drawBeard(photo image.Image, points template, random *rand.Rand) image.Imag
 	chinY, halfWidth := points.toFaceUnits(points[chin]).Y, points.toFaceUnits(points[rightCheekbone]).X
 	density := drawUniform(random, 0.4, 0.9)
 	return darkenFace(photo, points, func(position r2.Vec) float64 {
-		isInFace := math.Hypot(position.X/halfWidth, (position.Y-0.5)/(chinY-0.45)) < 1
-		isOnLips := math.Hypot((position.X-mouth.X)/0.42, (position.Y-mouth.Y)/0.15) < 1
-		depth := position.Y - (mouth.Y - 0.2 - 0.3*math.Pow(position.X, 4))
+		isInFace := square(position.X/halfWidth)+square((position.Y-0.5)/(chinY-0.45)) < 1
+		isOnLips := square((position.X-mouth.X)/0.42)+square((position.Y-mouth.Y)/0.15) < 1
+		depth := position.Y - (mouth.Y - 0.2 - 0.3*square(square(position.X)))
 		if isInFace && !isOnLips && random.Float64() < density*min(depth/0.15, 1) {
 			return 0.25
 		}

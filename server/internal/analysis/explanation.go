@@ -10,9 +10,14 @@ import (
 	"ovalo.app/server/internal/face"
 )
 
-// balancedPosition is the distance from the middle of a typical range, in half-widths, within which
-// a proportion is called balanced.
-const balancedPosition = 0.3
+const (
+	// balancedPosition is the distance from the middle of a typical range, in half-widths, within
+	// which a proportion is called balanced.
+	balancedPosition = 0.3
+	// templesHalfRange is the relative half-width of the typical range of temples, which the API
+	// does not report.
+	templesHalfRange = 0.02
+)
 
 // proportion is a measurement as the explanation words it.
 type proportion int
@@ -22,6 +27,9 @@ const (
 	forehead
 	cheekbones
 	jawAngle
+	// temples is the forehead width over the cheekbone width.
+	temples
+	proportionCount
 )
 
 // trait is a proportion that a shape has above (1), below (-1) or near (0) the typical value.
@@ -37,7 +45,7 @@ func listTraits(shape face.Shape) []trait {
 		face.Round:    {{length, -1}, {cheekbones, 1}, {forehead, 0}, {jawAngle, 0}},
 		face.Square:   {{jawAngle, -1}, {cheekbones, -1}, {length, -1}},
 		face.Heart:    {{forehead, 1}, {jawAngle, 1}, {cheekbones, 1}},
-		face.Diamond:  {{cheekbones, 1}, {jawAngle, 1}, {length, 1}},
+		face.Diamond:  {{cheekbones, 1}, {temples, -1}, {jawAngle, 1}},
 		face.Oblong:   {{length, 1}, {jawAngle, 1}, {cheekbones, -1}, {forehead, 0}},
 		face.Triangle: {{forehead, -1}, {cheekbones, -1}, {jawAngle, -1}},
 	}[shape]
@@ -74,6 +82,13 @@ func describeProportion(described proportion, position float64) string {
 			"your jawline tapers gently to the chin",
 			"your jawline tapers smoothly to the chin",
 		},
+		temples: {
+			"your forehead is clearly narrower than your cheekbones",
+			"your outline narrows above the cheekbones",
+			"your outline narrows gently toward the forehead",
+			"your outline narrows only a little toward the forehead",
+			"your forehead is nearly as wide as your cheekbones",
+		},
 	}[described]
 	level := 0
 	for _, boundary := range []float64{-1, -balancedPosition, balancedPosition, 1} {
@@ -85,19 +100,21 @@ func describeProportion(described proportion, position float64) string {
 }
 
 // listPositions returns where each proportion lies in its typical range, from -1 to 1 inside it.
-func listPositions(profile face.Profile) [4]float64 {
+func listPositions(profile face.Profile) [proportionCount]float64 {
 	locate := func(value, low, high float64) float64 { return (2*value - low - high) / (high - low) }
 	actual, low, high := profile.Measurements, profile.TypicalRanges.Low, profile.TypicalRanges.High
+	typicalTemples := (low.ForeheadToJaw + high.ForeheadToJaw) / (low.CheekboneToJaw + high.CheekboneToJaw)
 	return [...]float64{
 		length:     locate(actual.FaceLengthToWidth, low.FaceLengthToWidth, high.FaceLengthToWidth),
 		forehead:   locate(actual.ForeheadToJaw, low.ForeheadToJaw, high.ForeheadToJaw),
 		cheekbones: locate(actual.CheekboneToJaw, low.CheekboneToJaw, high.CheekboneToJaw),
 		jawAngle:   locate(actual.JawAngleDeg, low.JawAngleDeg, high.JawAngleDeg),
+		temples:    (actual.ForeheadToJaw/actual.CheekboneToJaw/typicalTemples - 1) / templesHalfRange,
 	}
 }
 
 // measureSupport is positive when the face has the trait.
-func (t trait) measureSupport(positions [4]float64) float64 {
+func (t trait) measureSupport(positions [proportionCount]float64) float64 {
 	if t.direction == 0 {
 		return 1 - math.Abs(positions[t.proportion])
 	}
@@ -118,15 +135,16 @@ func explainProfile(profile face.Profile) string {
 	if traits[2].measureSupport(positions) > 0 {
 		reasons = describe(0) + ", " + describe(1) + ", and " + describe(2)
 	}
-	return capitalize(reasons) + ". " + concludeProfile(profile, traits[0].measureSupport(positions) > 0)
+	isClearCase := min(traits[0].measureSupport(positions), traits[1].measureSupport(positions)) > 0
+	return capitalize(reasons) + ". " + concludeProfile(profile, isClearCase)
 }
 
-func concludeProfile(profile face.Profile, hasDefiningTrait bool) string {
+func concludeProfile(profile face.Profile, isClearCase bool) string {
 	shape, secondShape := capitalize(string(profile.Shape)), capitalize(string(profile.SecondShape))
 	switch {
 	case profile.Confidence < face.BorderlineConfidence:
 		return fmt.Sprintf("Your outline sits between %s and %s, a little closer to %s.", shape, secondShape, shape)
-	case hasDefiningTrait:
+	case isClearCase:
 		return fmt.Sprintf("Together, these point to %s.", shape)
 	default:
 		return fmt.Sprintf("Taken as a whole, your outline is closest to %s.", shape)

@@ -7,8 +7,12 @@ import (
 	"ovalo.app/server/internal/analysis/mesh"
 )
 
-// maxHairlineHeight bounds the estimate, relative to the mesh's height, for a shaved head or a hat.
-const maxHairlineHeight = 0.22
+const (
+	// maxHairlineHeight bounds the estimate, relative to the mesh's height, for a shaved head or a hat.
+	maxHairlineHeight = 0.22
+	// templeInset rounds the corners of the mesh's forehead, which are squarer than a hairline.
+	templeInset = 0.1
+)
 
 // locateLandmarks returns the mesh's points, with the forehead stretched up to the hairline: the
 // mesh itself ends in the middle of the forehead.
@@ -23,7 +27,10 @@ func locateLandmarks(extraction Extraction, hairlineHeight float64) Landmarks {
 		position := points.Project(index)
 		// 0 at the eyes and below, 1 at the top of the mesh.
 		elevation := max(r2.Dot(r2.Sub(position, eyeLevel), up)/r2.Dot(r2.Sub(top, eyeLevel), up), 0)
-		return toFractions(r2.Add(position, r2.Scale(elevation*elevation, rise)), extraction)
+		midline := r2.Add(eyeLevel, r2.Scale(elevation, r2.Sub(top, eyeLevel)))
+		inset := r2.Scale(templeInset*elevation*elevation, r2.Sub(midline, position))
+		lift := r2.Scale(elevation*elevation*elevation, rise)
+		return toFractions(r2.Add(position, r2.Add(inset, lift)), extraction)
 	}
 	landmarks := Landmarks{
 		LeftPupil:      toFractions(findMidpoint(points, mesh.LeftEyeUpperLid, mesh.LeftEyeLowerLid), extraction),

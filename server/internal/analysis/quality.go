@@ -13,13 +13,13 @@ const (
 	maxPitchDeg      = 35
 	minProfileYawDeg = 40
 	// A face must have enough pixels for its outline, and be the subject of the photo.
-	minFaceHeightPixels = 100
+	minFaceHeightPixels = 80
 	minFaceHeightRatio  = 0.15
 	// maxOverhangRatio is how far the outline may leave the photo, relative to the face's height.
 	maxOverhangRatio = 0.03
 	// Brightness is judged by the highlights around the eyes, so that dark skin is not dark light.
 	minHighlightLevel = 0.18
-	minSharpness      = -1.8
+	minSharpness      = -0.38
 )
 
 // Limits beyond which a result carries a warning.
@@ -28,7 +28,7 @@ const (
 	slightPitchDeg    = 22
 	openMouthRatio    = 0.1
 	dimHighlightLevel = 0.33
-	softSharpness     = -1.15
+	softSharpness     = -0.05
 	coveredChinShare  = 0.5
 )
 

@@ -33,18 +33,19 @@ const (
 )
 
 const (
-	// definitionWeight adds a shape's defining proportion to its discriminant, and
-	// contradictionWeight penalizes a proportion on the wrong side of the median. Together they
-	// keep a shape consistent with the measurements shown beside it.
-	definitionWeight    = 0.7
-	contradictionWeight = 1.0
+	// definitionWeight adds a shape's defining proportion to its discriminant, which keeps the
+	// shape consistent with the measurements shown beside it.
+	definitionWeight = 1.4
+	// contradictionWeight also penalizes Heart and Round, whose labels follow their definitions
+	// least, when that proportion is on the wrong side of the median.
+	contradictionWeight = 3
 	// definedShapeSlope is the logit of Diamond or Triangle per spread beyond its threshold.
-	definedShapeSlope = 4
-	// secondShapeWeight lowers the confidence as the second shape gets close, so that a face
-	// midway between two shapes is below face.BorderlineConfidence.
-	secondShapeWeight = 0.15
+	definedShapeSlope = 8
 	// maxConfidence allows for retakes that differ more than those in the calibration.
-	maxConfidence = 0.95
+	maxConfidence = 0.97
+	// tiePenalty lowers the confidence as the second shape gets close, so that a face midway
+	// between two shapes is below face.BorderlineConfidence.
+	tiePenalty = 0.05
 )
 
 // Logits rank the shapes.
@@ -99,7 +100,10 @@ func (c *Classifier) CalculateLogits(evidence Evidence) Logits {
 	}
 	logits := c.Offsets
 	for index, proportion := range definingProportions {
-		logits[index] += evidence.Discriminants[index] + definitionWeight*proportion + contradictionWeight*min(proportion, 0)
+		logits[index] += evidence.Discriminants[index] + definitionWeight*proportion
+	}
+	for _, index := range []int{HeartIndex, RoundIndex} {
+		logits[index] += contradictionWeight * min(definingProportions[index], 0)
 	}
 	// Diamond and Triangle have no labels. Each replaces the best learned shape once its
 	// proportions pass the threshold that its offset sets.
@@ -129,7 +133,8 @@ func (c *Classifier) Classify(evidence Evidence, noiseScale float64) face.Profil
 			shares[c.FindShapeIndex(evidence.AddScaled(scale, difference))] += 0.5 / float64(len(c.RetakeDifferences))
 		}
 	}
-	confidence := max(maxConfidence*shares[first]-secondShapeWeight*shares[second], 0)
+	closeness := 1 - max(shares[first]-shares[second], 0)
+	confidence := max(maxConfidence*shares[first]-tiePenalty*closeness*closeness, 0)
 	shapes := ListShapes()
 	return face.Profile{Shape: shapes[first], SecondShape: shapes[second], Confidence: scalar.Round(confidence, 2)}
 }

@@ -7,8 +7,16 @@ import (
 	"ovalo.app/server/internal/analysis/skin"
 )
 
-// depthWeight scales Z down, because the mesh model infers depth and does not see it.
-const depthWeight = 0.3
+const (
+	// meshPointStride selects every fourth point. The rest add nothing, as neighbors move together.
+	meshPointStride = 4
+	// MeshFeatureCount is the number of values in Features.Shape that come from the mesh.
+	MeshFeatureCount = 3 * len(mesh.Mesh{}) / meshPointStride
+	// depthWeight scales Z down, because the mesh model infers depth and does not see it.
+	depthWeight = 0.3
+	// colorShare is under a half, because JPEG keeps less of the color than of the texture.
+	colorShare = 0.4
+)
 
 // Features are the inputs of the fitted models.
 type Features struct {
@@ -20,12 +28,6 @@ type Features struct {
 	YawDeg    float64
 	Skin      skin.Statistics
 }
-
-// MeshFeatureCount is the number of values in Features.Shape that come from the mesh: X, Y and Z
-// of every fourth point. Neighboring points add nothing, as they move together.
-const MeshFeatureCount = 3 * len(mesh.Mesh{}) / meshPointStride
-
-const meshPointStride = 4
 
 // NewFeatures takes a mesh that is aligned to the canonical one, and its mirror image.
 func NewFeatures(aligned, mirrored *mesh.Mesh, pose mesh.Pose, featureMap []float64, statistics skin.Statistics) Features {
@@ -49,18 +51,18 @@ func NewFeatures(aligned, mirrored *mesh.Mesh, pose mesh.Pose, featureMap []floa
 	return features
 }
 
-// ListSkinTerms returns the unevenness of the skin, followed by the conditions that bias it: tone,
-// white balance, exposure and focus.
+// ListSkinTerms returns the unevenness of the skin, followed by the conditions that bias it. The
+// cheeks' darkness is relative to the highlights, so that it follows skin tone and not exposure.
 func (f Features) ListSkinTerms() []float64 {
 	s := f.Skin
 	return []float64{
-		(s.ColorUnevenness + s.TextureUnevenness) / 2,
-		s.Luma, s.Redness, s.Yellowness, s.HighlightLuma, s.Sharpness,
+		colorShare*s.ColorUnevenness + (1-colorShare)*s.TextureUnevenness,
+		s.HighlightLuma - s.Luma, s.Redness, s.Yellowness, s.FineDetail, s.Resolution,
 	}
 }
 
 // ListMonochromeSkinTerms is ListSkinTerms without the terms that need color.
 func (f Features) ListMonochromeSkinTerms() []float64 {
 	s := f.Skin
-	return []float64{s.TextureUnevenness, s.Luma, s.HighlightLuma, s.Sharpness}
+	return []float64{s.TextureUnevenness, s.HighlightLuma - s.Luma, s.FineDetail, s.Resolution}
 }

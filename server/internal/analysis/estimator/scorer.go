@@ -9,18 +9,16 @@ import (
 )
 
 const (
-	// A face at the center of the reference population scores typicalScore. Each standard
-	// deviation adds pointsPerSpread near the center, and less toward the limits of scoreRange.
-	typicalScore    = 73
-	pointsPerSpread = 9.5
-	scoreRange      = 26
+	// A face at the center of the reference population scores typicalScore, and no face is further
+	// from it than scoreRange.
+	typicalScore = 73
+	scoreRange   = 26
 	// asymmetryFloorCm is about the mesh's own error, below which asymmetry cannot be measured.
 	asymmetryFloorCm = 0.04
-	// attainableSkinScore is the level to which Potential raises Skin Quality.
-	attainableSkinScore = 90
-	// groomingShare is the part of the distance to 100 that Potential adds to Jawline and
-	// Cheekbones, for what a haircut, beard line or makeup can do for their definition.
-	groomingShare = 0.2
+	// Potential moves a score this share of the way to 100: Skin Quality for skin care, and Jawline
+	// and Cheekbones for what a haircut, beard line or makeup can do for their definition.
+	skinCareShare = 0.5
+	groomingShare = 0.15
 )
 
 // Indices of the traits.
@@ -64,9 +62,11 @@ func (s *Scorer) MeasureTraits(features Features) Traits {
 
 // CalculateScores returns the six scores.
 func (s *Scorer) CalculateScores(features Features) face.Scores {
+	// The points per standard deviation are fewer for the traits that a retake changes more.
+	pointsPerSpread := Traits{symmetryTrait: 7.7, skinTrait: 9, monochromeSkinTrait: 9, jawlineTrait: 11, cheekbonesTrait: 11.5}
 	var scores [traitCount]int
 	for index, trait := range s.MeasureTraits(features) {
-		points := pointsPerSpread * s.TraitScales[index].Standardize(trait)
+		points := pointsPerSpread[index] * s.TraitScales[index].Standardize(trait)
 		scores[index] = int(math.Round(typicalScore + scoreRange*math.Tanh(points/scoreRange)))
 	}
 	if features.Skin.IsMonochrome() {
@@ -78,9 +78,10 @@ func (s *Scorer) CalculateScores(features Features) face.Scores {
 
 // combineScores adds Overall and Potential to the four feature scores.
 func combineScores(symmetry, skinQuality, jawline, cheekbones int) face.Scores {
-	addGrooming := func(score int) float64 { return float64(score) + groomingShare*float64(100-score) }
+	raise := func(score int, share float64) float64 { return float64(score) + share*float64(100-score) }
 	overall := float64(symmetry+skinQuality+jawline+cheekbones) / 4
-	potential := (float64(symmetry+max(skinQuality, attainableSkinScore)) + addGrooming(jawline) + addGrooming(cheekbones)) / 4
+	potential := (float64(symmetry) + raise(skinQuality, skinCareShare) +
+		raise(jawline, groomingShare) + raise(cheekbones, groomingShare)) / 4
 	return face.Scores{
 		Overall:     int(math.Round(overall)),
 		Potential:   int(math.Round(potential)),

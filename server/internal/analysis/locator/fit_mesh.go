@@ -3,7 +3,6 @@ package locator
 import (
 	"context"
 	"image"
-	"slices"
 	"time"
 
 	"gonum.org/v1/gonum/spatial/r2"
@@ -21,10 +20,11 @@ const (
 	// The mean size and vertical offset of that crop, in units of a detection's size.
 	detectionCropScale   = 1.61
 	detectionCropOffsetY = -0.03
-	// The mesh depends slightly on its crop, so the crop is refitted until a corner moves by less
-	// than cropTolerance of its side.
-	cropTolerance = 0.01
-	maxPassCount  = 4
+	// The mesh depends slightly on its crop, so passes continue until the last two crops differ
+	// by less than cropTolerance of their side. Nearly every upright face needs minPassCount.
+	cropTolerance = 0.012
+	minPassCount  = 3
+	maxPassCount  = 6
 	// minCandidateLogit ends the passes early for what is clearly not a face.
 	minCandidateLogit = 0
 	// targetFaceLuma is the brightness to which every face is scaled, whatever its exposure or tone.
@@ -38,66 +38,79 @@ func calculateDetectionCrop(detection facemodel.Detection, view raster.Frame) ra
 	return view.MapFrame(raster.NewSquareFrame(center, r2.Scale(detectionCropScale, xAxis)))
 }
 
-// fitMesh refines crop on the face, then averages the predictions for it and for its mirror image.
-// The average cancels the model's own left-right bias, so a mirrored photo gives a mirrored mesh.
+// pass is one run of the mesh model.
+type pass struct {
+	crop       raster.Frame
+	prediction *facemodel.MeshPrediction
+	// points are in image pixels.
+	points *mesh.Mesh
+}
+
+// fitMesh runs the mesh model on crops that follow the face, mirroring every second one, and
+// averages the last two passes. The average cancels the model's own left-right bias, so a
+// mirrored photo gives a mirrored mesh.
 func (s *search) fitMesh(ctx context.Context, crop raster.Frame) (Face, error) {
 	defer addElapsedTime(&s.result.MeshDuration, time.Now())
+	var previous pass
 	for passCount := 1; ; passCount++ {
-		s.sampleCrop(crop)
-		prediction, err := s.predictMesh(ctx)
+		current, err := s.runPass(ctx, crop, passCount%2 == 0)
 		if err != nil {
 			return Face{}, err
 		}
-		points := mapToImage((*mesh.Mesh)(&prediction.Points), crop)
-		if prediction.PresenceLogit < minCandidateLogit {
-			return Face{Mesh: points, PresenceLogit: prediction.PresenceLogit}, nil
+		if passCount == 1 {
+			previous = current
 		}
-		nextCrop := s.canonical.FitSimilarity(points).MapFrame(
-			raster.NewSquareFrame(r2.Vec{Y: cropCenterYCm}, r2.Vec{X: cropSideCm}))
-		if passCount == maxPassCount || (passCount > 1 && measureCropChange(crop, nextCrop) < cropTolerance) {
-			return s.averageWithMirrorImage(ctx, prediction, crop)
+		fitted := Face{
+			Mesh:          mesh.Average(previous.points, current.points),
+			PresenceLogit: (previous.prediction.PresenceLogit + current.prediction.PresenceLogit) / 2,
 		}
-		crop = nextCrop
+		hasConverged := passCount >= minPassCount && measureCropChange(previous.crop, crop) < cropTolerance
+		if hasConverged || passCount == maxPassCount || fitted.PresenceLogit < minCandidateLogit {
+			fitted.FeatureMap = averageFeatureMaps(previous.prediction.FeatureMap, current.prediction.FeatureMap)
+			return fitted, nil
+		}
+		canonicalCrop := raster.NewSquareFrame(r2.Vec{Y: cropCenterYCm}, r2.Vec{X: cropSideCm})
+		previous, crop = current, s.canonical.FitSimilarity(fitted.Mesh).MapFrame(canonicalCrop)
 	}
 }
 
-func (s *search) sampleCrop(crop raster.Frame) {
-	const gridSide = 16
-	var lumaSum float64
+func (s *search) runPass(ctx context.Context, crop raster.Frame, isMirrored bool) (pass, error) {
+	if err := ctx.Err(); err != nil {
+		return pass{}, err
+	}
+	sampled := crop
+	if isMirrored {
+		sampled = crop.MapFrame(raster.NewRectangleFrame(1, 0, 0, 1))
+	}
+	inputSize := image.Pt(facemodel.MeshInputSide, facemodel.MeshInputSide)
+	s.image.SampleRGB(sampled, inputSize, s.calculateFaceGain(crop), s.input[:])
+	prediction, err := s.models.PredictMesh(s.input[:])
+	if err != nil {
+		return pass{}, err
+	}
+	points := (*mesh.Mesh)(&prediction.Points)
+	if isMirrored {
+		points = s.canonical.Mirror(points, 0.5)
+	}
+	return pass{crop: crop, prediction: prediction, points: mapToImage(points, crop)}, nil
+}
+
+func (s *search) calculateFaceGain(crop raster.Frame) float64 {
 	faceCenter := crop.MapFrame(raster.NewRectangleFrame(0.35, 0.35, 0.65, 0.65))
-	for _, luma := range s.image.SampleLuma(faceCenter, image.Pt(gridSide, gridSide)) {
+	samples := s.image.SampleLuma(faceCenter, image.Pt(16, 16))
+	var lumaSum float64
+	for _, luma := range samples {
 		lumaSum += float64(luma)
 	}
-	gain := min(targetFaceLuma*gridSide*gridSide/lumaSum, maxGain)
-	s.image.SampleRGB(crop, image.Pt(facemodel.MeshInputSide, facemodel.MeshInputSide), gain, s.input[:])
+	return min(targetFaceLuma*float64(len(samples))/lumaSum, maxGain)
 }
 
-func (s *search) predictMesh(ctx context.Context) (*facemodel.MeshPrediction, error) {
-	if err := ctx.Err(); err != nil {
-		return nil, err
+func averageFeatureMaps(first, second []float32) []float64 {
+	average := make([]float64, len(first))
+	for index := range average {
+		average[index] = float64(first[index]+second[index]) / 2
 	}
-	return s.models.PredictMesh(s.input[:])
-}
-
-// averageWithMirrorImage expects s.input to hold the crop from which direct was predicted.
-func (s *search) averageWithMirrorImage(ctx context.Context, direct *facemodel.MeshPrediction, crop raster.Frame) (Face, error) {
-	for row := range slices.Chunk(s.input[:], facemodel.MeshInputSide) {
-		slices.Reverse(row)
-	}
-	mirrored, err := s.predictMesh(ctx)
-	if err != nil {
-		return Face{}, err
-	}
-	featureMap := make([]float64, len(direct.FeatureMap))
-	for index := range featureMap {
-		featureMap[index] = float64(direct.FeatureMap[index]+mirrored.FeatureMap[index]) / 2
-	}
-	points := mesh.Average((*mesh.Mesh)(&direct.Points), s.canonical.Mirror((*mesh.Mesh)(&mirrored.Points), 0.5))
-	return Face{
-		Mesh:          mapToImage(points, crop),
-		FeatureMap:    featureMap,
-		PresenceLogit: (direct.PresenceLogit + mirrored.PresenceLogit) / 2,
-	}, nil
+	return average
 }
 
 func mapToImage(points *mesh.Mesh, crop raster.Frame) *mesh.Mesh {

@@ -37,7 +37,7 @@ const (
 // Face is a face candidate with its mesh, in image pixels.
 type Face struct {
 	Mesh *mesh.Mesh
-	// FeatureMap is the mean of the mesh model's feature maps for the crop and its mirror image.
+	// FeatureMap is the mean of the mesh model's feature maps for a direct and a mirrored crop.
 	FeatureMap    []float64
 	PresenceLogit float64
 	DetectorLogit float64

@@ -1,6 +1,7 @@
 package raster
 
 import (
+	"encoding/binary"
 	"image"
 
 	"gonum.org/v1/gonum/spatial/r2"
@@ -37,15 +38,25 @@ func (p *plane) getHalved() *plane {
 	width, height := p.width/2, p.height/2
 	pixels := make([]uint8, width*height)
 	for y := range height {
-		upper, lower := p.pixels[2*y*p.stride:][:2*width], p.pixels[(2*y+1)*p.stride:][:2*width]
-		row := pixels[y*width:][:width]
-		for x := range row {
-			sum := uint(upper[2*x]) + uint(upper[2*x+1]) + uint(lower[2*x]) + uint(lower[2*x+1])
-			row[x] = uint8((sum + 2) / 4)
-		}
+		halveRow(p.pixels[2*y*p.stride:], p.pixels[(2*y+1)*p.stride:], pixels[y*width:][:width])
 	}
 	p.halved = &plane{pixels: pixels, stride: width, width: width, height: height, subsampling: p.subsampling.Mul(2)}
 	return p.halved
+}
+
+// halveRow writes the mean of each 2×2 block of two rows. The first loop does four blocks at a
+// time, in the 16-bit lanes of a word.
+func halveRow(upper, lower, output []uint8) {
+	const lowBytes, rounding = 0x00ff00ff00ff00ff, 0x0002000200020002
+	x := 0
+	for ; x+4 <= len(output); x += 4 {
+		top, bottom := binary.LittleEndian.Uint64(upper[2*x:]), binary.LittleEndian.Uint64(lower[2*x:])
+		means := (top&lowBytes + top>>8&lowBytes + bottom&lowBytes + bottom>>8&lowBytes + rounding) >> 2
+		*(*[4]uint8)(output[x:]) = [4]uint8{uint8(means), uint8(means >> 16), uint8(means >> 32), uint8(means >> 48)}
+	}
+	for ; x < len(output); x++ {
+		output[x] = uint8((int(upper[2*x]) + int(upper[2*x+1]) + int(lower[2*x]) + int(lower[2*x+1]) + 2) / 4)
+	}
 }
 
 // sample fills output, a grid of the given size, with values from 0 to 255. frame is in pixels of

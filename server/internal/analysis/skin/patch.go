@@ -11,7 +11,7 @@ import (
 
 const (
 	// samplesPerCm fixes the scale of every band, whatever the photo's resolution.
-	samplesPerCm = 13
+	samplesPerCm = 10
 	// blackLevel keeps the logarithm of a dark pixel from amplifying its noise without bound.
 	blackLevel = 0.03
 	// clippedLevel is the channel value above which a highlight has lost its color.

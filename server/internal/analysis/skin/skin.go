@@ -17,11 +17,13 @@ import (
 const (
 	// coarseSamplesPerCm suffices for regions whose fine detail is not measured.
 	coarseSamplesPerCm = 3
+	// maxUsefulPixelsPerCm allows for JPEG storing color at half the resolution.
+	maxUsefulPixelsPerCm = 3 * samplesPerCm
 	// The forehead is bare if most of it is near the cheeks' luma, plus its usual extra light.
 	minBareForeheadShare  = 0.8
 	foreheadLumaOffset    = 0.1
 	maxForeheadDifference = 0.5
-	// A pixel of the chin is covered if it differs from the cheeks by more than either of these.
+	// A pixel of the chin is covered if it differs from the bridge of the nose by more than either of these.
 	maxChinLumaDifference    = 0.6
 	maxChinRednessDifference = 0.2
 )
@@ -34,18 +36,23 @@ type Statistics struct {
 	// HighlightLuma is the brightest part of the band across the eyes. It follows the exposure
 	// more than the skin tone, because the band includes the whites of the eyes.
 	HighlightLuma float64
-	// Sharpness is the ratio of fine to coarse detail around the eyes.
+	// Sharpness is the steepness of the edges around the eyes, relative to their contrast.
 	Sharpness float64
+	// FineDetail is the ratio of fine to coarse detail around the eyes. It follows a slight blur
+	// better than Sharpness, and glasses less, but a heavy blur leaves only noise in it.
+	FineDetail float64
+	// Resolution is the photo's pixels per centimeter of face, up to what the bands can use.
+	Resolution float64
 	// Colorfulness is the variation in redness that brightness does not explain. It is near zero
 	// in a monochrome photo, tinted or not.
 	Colorfulness float64
-	// CoveredChinShare is the fraction of the chin that does not look like the cheeks' skin.
+	// CoveredChinShare is the fraction of the chin that does not look like the person's skin.
 	CoveredChinShare float64
 }
 
 // IsMonochrome reports whether the photo holds no information about the skin's color.
 func (s Statistics) IsMonochrome() bool {
-	const minColorfulness = 0.012
+	const minColorfulness = 0.02
 	return s.Colorfulness < minColorfulness
 }
 
@@ -64,6 +71,7 @@ func Measure(photo *raster.Image, canonical *mesh.Canonical, points *mesh.Mesh) 
 		{r2.NewBox(-3, -8.2, 3, -5.7), samplesPerCm},
 		{r2.NewBox(-4, 6.4, 4, 8), coarseSamplesPerCm},
 		{r2.NewBox(-4, -4, 4, 6), coarseSamplesPerCm},
+		{r2.NewBox(-0.5, -2.6, 0.5, -0.6), samplesPerCm},
 	}
 	patches := make([]patch, len(regions))
 	for index, sampled := range regions {
@@ -73,23 +81,20 @@ func Measure(photo *raster.Image, canonical *mesh.Canonical, points *mesh.Mesh) 
 		}
 		patches[index] = samplePatch(photo, frame, calculateGridSize(sampled.box, sampled.density))
 	}
-	leftCheek, rightCheek, forehead, chin, center := patches[0], patches[1], patches[2], patches[3], patches[4]
+	leftCheek, rightCheek, forehead, chin, center, noseBridge := patches[0], patches[1], patches[2], patches[3], patches[4], patches[5]
 
 	statistics := Statistics{
-		Luma:         estimateMedian(slices.Concat(leftCheek.luma.values, rightCheek.luma.values)),
-		Redness:      estimateMedian(slices.Concat(leftCheek.redness.values, rightCheek.redness.values)),
-		Yellowness:   estimateMedian(slices.Concat(leftCheek.yellowness.values, rightCheek.yellowness.values)),
-		Colorfulness: measureColorfulness(center),
+		Luma:             estimateMedian(slices.Concat(leftCheek.luma.values, rightCheek.luma.values)),
+		Redness:          estimateMedian(slices.Concat(leftCheek.redness.values, rightCheek.redness.values)),
+		Yellowness:       estimateMedian(slices.Concat(leftCheek.yellowness.values, rightCheek.yellowness.values)),
+		Colorfulness:     measureColorfulness(center),
+		CoveredChinShare: measureCoveredShare(chin, noseBridge),
 	}
 	barePatches := []patch{leftCheek, rightCheek}
 	if isBareForehead(forehead, statistics.Luma) {
 		barePatches = append(barePatches, forehead)
 	}
 	statistics.ColorUnevenness, statistics.TextureUnevenness = measureUnevenness(barePatches)
-	statistics.CoveredChinShare = chin.calculateShare(func(index int) bool {
-		return math.Abs(chin.luma.values[index]-statistics.Luma) > maxChinLumaDifference ||
-			math.Abs(chin.redness.values[index]-statistics.Redness) > maxChinRednessDifference
-	})
 
 	eyeBox := r2.NewBox(-5, -3.8, 5, -1.6)
 	eyeFrame, err := canonical.LocateRegion(points, eyeBox)
@@ -99,7 +104,9 @@ func Measure(photo *raster.Image, canonical *mesh.Canonical, points *mesh.Mesh) 
 	eyeSize := calculateGridSize(eyeBox, samplesPerCm)
 	eyeLuma := photo.SampleLuma(eyeFrame, eyeSize)
 	eyes := newGrid(eyeSize, func(index int) float64 { return toLogLevel(eyeLuma[index]) })
-	statistics.HighlightLuma, statistics.Sharpness = measureHighlight(eyes), measureSharpness(eyes)
+	statistics.HighlightLuma, statistics.Sharpness = findTopPercentile(eyes), measureSharpness(eyes)
+	statistics.FineDetail = measureFineDetail(eyes)
+	statistics.Resolution = math.Log(min(eyeFrame.Width()/eyeBox.Size().X, maxUsefulPixelsPerCm))
 	return statistics, nil
 }
 
@@ -115,8 +122,17 @@ func measureColorfulness(center patch) float64 {
 	return stat.StdDev(floats.AddScaledTo(make([]float64, len(luma)), redness, -slope, luma), nil)
 }
 
-// measureHighlight returns the 99th percentile, which a catchlight is too small to reach.
-func measureHighlight(eyes grid) float64 {
+// measureCoveredShare compares with the bridge of the nose, which no beard or mask covers.
+func measureCoveredShare(chin, noseBridge patch) float64 {
+	luma, redness := estimateMedian(noseBridge.luma.values), estimateMedian(noseBridge.redness.values)
+	return chin.calculateShare(func(index int) bool {
+		return math.Abs(chin.luma.values[index]-luma) > maxChinLumaDifference ||
+			math.Abs(chin.redness.values[index]-redness) > maxChinRednessDifference
+	})
+}
+
+// findTopPercentile returns the 99th percentile, which a catchlight is too small to reach.
+func findTopPercentile(eyes grid) float64 {
 	// Sorting only the top values is several times faster than sorting them all.
 	brightest := slices.Repeat([]float64{math.Inf(-1)}, len(eyes.values)/100)
 	for _, value := range eyes.values {
@@ -128,7 +144,11 @@ func measureHighlight(eyes grid) float64 {
 	return brightest[0]
 }
 
-func measureSharpness(eyes grid) float64 {
+func measureFineDetail(eyes grid) float64 {
 	fine, coarse := eyes.blur(1).values, eyes.blur(4).values
 	return math.Log(floats.Distance(eyes.values, fine, 2) / floats.Distance(fine, coarse, 2))
+}
+
+func measureSharpness(eyes grid) float64 {
+	return math.Log(findTopPercentile(eyes.calculateGradient()) / stat.StdDev(eyes.values, nil))
 }

@@ -6,7 +6,7 @@ const (
 	// maxLumaDeviation, from a patch's median, excludes hair, beard, frames and deep shadow.
 	maxLumaDeviation = 0.4
 	// maxTextureGradient, per sample, excludes folds and the edges of shadows from the texture.
-	maxTextureGradient = 0.05
+	maxTextureGradient = 0.06
 	// exclusionRadius, in samples, also excludes the blurred border of what is excluded.
 	exclusionRadius = 2
 	// maxDeviation bounds the weight of one mole or stray hair.
@@ -37,10 +37,10 @@ func (b *band) calculateLogMean() float64 {
 	return math.Log((b.deviationSum + priorDeviation*priorSampleCount) / (b.sampleCount + priorSampleCount))
 }
 
-// measureUnevenness returns the logarithms of the local variation in redness (4 to 10 mm) and in
-// luma (2 to 5 mm).
+// measureUnevenness returns the logarithms of the local variation in redness (3 to 9 mm) and in
+// luma (3 to 7 mm).
 func measureUnevenness(patches []patch) (colorUnevenness, textureUnevenness float64) {
-	color, texture := band{fineRadius: 2, coarseRadius: 6}, band{fineRadius: 1, coarseRadius: 3}
+	color, texture := band{fineRadius: 1, coarseRadius: 4}, band{fineRadius: 1, coarseRadius: 3}
 	for _, p := range patches {
 		medianLuma, gradient := estimateMedian(p.luma.values), p.luma.blur(1).calculateGradient()
 		isSkin := newGrid(p.luma.size, func(index int) float64 {
