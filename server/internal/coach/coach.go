@@ -15,6 +15,9 @@ import (
 	"ovalo.app/server/internal/recommendation"
 )
 
+// maxSeparateSentenceCount bounds the sentences of one message that are tested by themselves.
+const maxSeparateSentenceCount = 6
+
 // Coach replies to messages. It is safe for concurrent use.
 type Coach struct {
 	tokenizer  *language.Tokenizer
@@ -22,7 +25,9 @@ type Coach struct {
 	classifier *safety.Classifier
 	base       *knowledge.Base
 	renderer   renderer
-	phraser    Phraser
+	// preferenceTerms are the search terms of preferenceWords.
+	preferenceTerms []string
+	phraser         Phraser
 }
 
 // New validates and indexes the embedded data. A nil phraser turns rewording off.
@@ -39,17 +44,19 @@ func New(catalog *recommendation.Catalog, phraser Phraser) (*Coach, error) {
 	if err != nil {
 		return nil, fmt.Errorf("load knowledge base: %w", err)
 	}
-	speller, err := language.NewSpeller(slices.Concat(base.ListWords(), classifier.ListWords()))
+	speller, err := language.NewSpeller(slices.Concat(base.ListWords(), classifier.ListWords(), tokenizer.ListSlangWords()))
 	if err != nil {
 		return nil, errors.Join(err, base.Close())
 	}
+	preferenceTerms, _ := base.ExtractTerms(tokenizer.SplitWords(preferenceWords))
 	return &Coach{
-		tokenizer:  tokenizer,
-		speller:    speller,
-		classifier: classifier,
-		base:       base,
-		renderer:   newRenderer(catalog),
-		phraser:    phraser,
+		preferenceTerms: preferenceTerms,
+		tokenizer:       tokenizer,
+		speller:         speller,
+		classifier:      classifier,
+		base:            base,
+		renderer:        newRenderer(catalog),
+		phraser:         phraser,
 	}, nil
 }
 
@@ -94,28 +101,44 @@ func (c *Coach) composeReply(ctx context.Context, conversation conversation, rul
 	if err != nil {
 		return Reply{}, err
 	}
-	if rule != nil && !isOutweighed(rule, hits, conversation) {
+	if rule != nil && (!isOutweighed(rule, hits, conversation) || c.hasSeparateCue(rule, conversation)) {
 		return buildSafetyReply(rule, conversation), nil
 	}
-	return c.selectReply(hits, conversation), nil
+	return selector{coach: c, conversation: conversation, hits: hits}.selectReply(), nil
 }
 
-// findSafetyRule tests the message, then a follow-up joined to the message before it, so that
+// findSafetyRule tests the message, then a follow-up joined to the messages before it, so that
 // "how hard?" cannot get around the refusal that it follows.
 func (c *Coach) findSafetyRule(conversation conversation) *safety.Rule {
 	rule := c.classifier.FindRule(conversation.current.words)
-	if rule.IsDecisive() || !conversation.continuesSubject() {
+	if rule.IsDecisive() || len(conversation.antecedents) == 0 {
 		return rule
 	}
-	var words []string
+	words := conversation.current.words
 	for _, message := range conversation.antecedents {
 		words = slices.Concat(message.words, words)
 	}
-	combinedRule := c.classifier.FindRule(append(words, conversation.current.words...))
-	if combinedRule.IsDecisive() {
+	combinedRule := c.classifier.FindRule(words)
+	if !combinedRule.IsDecisive() {
+		return rule
+	}
+	if conversation.continuesSubject() || (combinedRule.DescribesUser && conversation.current.isElliptical) {
 		return combinedRule
 	}
 	return rule
+}
+
+// hasSeparateCue reports whether a sentence that names no subject triggers rule by itself. An answer
+// to the rest of the message cannot explain that sentence.
+func (c *Coach) hasSeparateCue(rule *safety.Rule, conversation conversation) bool {
+	sentences := splitSentences(conversation.request.Message)
+	if rule.YieldsTo != safety.CloseAnswer || ReplyKind(rule.Kind) != KindDistress || len(sentences) < 2 {
+		return false
+	}
+	return slices.ContainsFunc(sentences[max(0, len(sentences)-maxSeparateSentenceCount):], func(sentence string) bool {
+		message := c.parseMessage(sentence)
+		return !message.hasSubject && c.classifier.FindRule(message.words) == rule
+	})
 }
 
 func buildSafetyReply(rule *safety.Rule, conversation conversation) Reply {

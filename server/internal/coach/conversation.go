@@ -14,6 +14,8 @@ const (
 	maxAntecedentCount = 3
 	// A message with more terms than this stands on its own, whatever pronouns it has.
 	maxFollowUpTermCount = 6
+	// A message this short, such as "even at 16?", is taken to refer to the previous answer.
+	maxFragmentWordCount = 5
 
 	// The weights of an earlier message's terms in the search for a follow-up.
 	continuedSubjectWeight = 0.85
@@ -27,7 +29,10 @@ var (
 	// ellipsisPattern matches a message that asks the previous question about something else.
 	ellipsisPattern = regexp.MustCompile(`^((okay|cool|thanks|nice|so|but|oh|hmm) )*(and|what about|how about|what if|same|also|or|for|with)\b`)
 	pronounPattern  = regexp.MustCompile(`\b(it|that|them|they|those|one|ones|this|these|both|instead)\b`)
-	closingPattern  = regexp.MustCompile(`\b(thanks|thank you|bye|hi|hello|hey)\b`)
+	// nonReferencePattern matches the uses of those words that point to no earlier message.
+	nonReferencePattern = regexp.MustCompile(`\bis it (\S+ )?(okay|bad|good|safe|normal|true|worth it|better|possible) (to|if|that)\b|` +
+		`\b(this|that) (app|face|scan|score|morning|week|suits?|works|looks)\b|\bone (side|eye|cheek|brow)\b`)
+	closingPattern = regexp.MustCompile(`\b(thanks|thank you|bye|hi|hello|hey)\b`)
 )
 
 // parsedMessage is one user message after spelling correction.
@@ -37,8 +42,12 @@ type parsedMessage struct {
 	terms      []string
 	minorTerms []string
 	// hasSubject reports whether the message names anything within the coach's field.
-	hasSubject bool
-	shapes     []face.Shape
+	hasSubject   bool
+	hasPronoun   bool
+	isElliptical bool
+	// isPreference reports whether the message only names a face shape or a hair preference.
+	isPreference bool
+	shapes       []face.Shape
 }
 
 // conversation is a Request with its messages parsed and its references resolved.
@@ -52,12 +61,18 @@ type conversation struct {
 }
 
 func (c *Coach) parseMessage(text string) parsedMessage {
-	words := c.speller.CorrectWords(c.tokenizer.SplitWords(text))
+	// The second split expands slang that was itself misspelled.
+	words := c.tokenizer.SplitWords(strings.Join(c.speller.CorrectWords(c.tokenizer.SplitWords(text)), " "))
 	message := parsedMessage{words: words, text: strings.Join(words, " ")}
 	var searchWords []string
 	message.shapes, searchWords = extractShapes(words)
 	message.terms, message.minorTerms = c.base.ExtractTerms(searchWords)
 	message.hasSubject = slices.ContainsFunc(message.terms, c.base.IsSubjectTerm)
+	message.hasPronoun = pronounPattern.MatchString(nonReferencePattern.ReplaceAllString(message.text, ""))
+	message.isElliptical = ellipsisPattern.MatchString(message.text)
+	message.isPreference = len(message.terms) > 0 && !slices.ContainsFunc(message.terms, func(term string) bool {
+		return !slices.Contains(c.preferenceTerms, term)
+	})
 	return message
 }
 
@@ -65,8 +80,7 @@ func (m parsedMessage) isFollowUp() bool {
 	if !m.hasSubject {
 		return true
 	}
-	return len(m.terms) <= maxFollowUpTermCount &&
-		(len(m.terms) == 1 || ellipsisPattern.MatchString(m.text) || pronounPattern.MatchString(m.text))
+	return len(m.terms) <= maxFollowUpTermCount && (len(m.terms) == 1 || m.isElliptical || m.hasPronoun || m.isPreference)
 }
 
 func (c *Coach) parseConversation(request Request) conversation {
@@ -84,17 +98,24 @@ func (c *Coach) parseConversation(request Request) conversation {
 		}
 		message = c.parseMessage(item.Text)
 		parsed.antecedents = append(parsed.antecedents, message)
+		if len(message.terms) > maxFollowUpTermCount {
+			break
+		}
 	}
 	return parsed
 }
 
+// findAnswerInText returns the first answer that text contains, or nil.
 func (c *Coach) findAnswerInText(text string) *knowledge.Answer {
+	var firstAnswer *knowledge.Answer
+	firstOffset := len(text)
 	for _, answer := range c.base.ListAnswers() {
-		if !answer.Subject.IsConversational && strings.Contains(text, getOpening(answer.Text)) {
-			return answer
+		offset := strings.Index(text, getOpening(answer.Text))
+		if offset >= 0 && offset < firstOffset && !answer.Subject.IsConversational {
+			firstAnswer, firstOffset = answer, offset
 		}
 	}
-	return nil
+	return firstAnswer
 }
 
 // continuesSubject reports whether the message is still about the previous message's subject.
@@ -102,7 +123,17 @@ func (c conversation) continuesSubject() bool {
 	if len(c.antecedents) == 0 || (closingPattern.MatchString(c.current.text) && len(c.current.terms) <= 1) {
 		return false
 	}
-	return !c.current.hasSubject || pronounPattern.MatchString(c.current.text)
+	return !c.current.hasSubject || c.current.hasPronoun
+}
+
+func (c conversation) refersToPreviousAnswer() bool {
+	return c.previousAnswer != nil && (c.current.hasPronoun || c.current.isElliptical || len(c.current.words) <= maxFragmentWordCount)
+}
+
+func (c conversation) isRepeatedMessage() bool {
+	return slices.ContainsFunc(c.request.History, func(item HistoryItem) bool {
+		return item.Role == RoleUser && strings.EqualFold(item.Text, c.request.Message)
+	})
 }
 
 func (c conversation) hasCoachText(text string) bool {
@@ -135,9 +166,9 @@ func (c *Coach) buildQuery(conversation conversation) knowledge.Query {
 	switch {
 	case !current.hasSubject:
 		subjectWeight, intentWeight = continuedSubjectWeight, continuedIntentWeight
-	case len(current.shapes) > 0 && len(current.terms) == 1:
-		subjectWeight, intentWeight = continuedSubjectWeight, continuedSubjectWeight
-	case conversation.continuesSubject():
+	case current.isPreference:
+		subjectWeight = continuedSubjectWeight
+	case !current.isElliptical || current.hasPronoun:
 		subjectWeight, intentWeight = referencedTermWeight, continuedIntentWeight
 	}
 	for _, message := range conversation.antecedents {

@@ -7,228 +7,188 @@ import (
 	"unicode/utf8"
 
 	"ovalo.app/server/internal/coach/knowledge"
-	"ovalo.app/server/internal/coach/safety"
+	"ovalo.app/server/internal/recommendation"
 )
 
 const (
-	maxFollowUpQuestionCount = 3
 	// maxExcerptTermCount is the longest unmatched follow-up that the previous answer is searched for.
 	maxExcerptTermCount = 3
-	// minAlternativeScoreRatio is how close to a repeated answer another must score to replace it.
-	minAlternativeScoreRatio  = 0.75
-	minSecondAnswerScoreRatio = 0.85
-	// minFairScore takes about two specific terms in common with one phrasing, minCloseScore three.
-	minFairScore  = 6
-	minCloseScore = 11
+	// minSecondAnswerRatio is how close to the first answer's score a second must be to be added.
+	minSecondAnswerRatio = 0.85
 
 	offTopicText = "That one is outside what I know. I can help with your face shape, hair, beard, " +
 		"glasses, makeup, skincare, jawline and what your scores mean. What would you like to work on?"
 	unknownText = "I don't have a good answer to that one, and I'd rather not guess. I know hair, beards, " +
 		"glasses, makeup, skincare, jawline and face shape best. These are the closest questions I can answer."
 	exhaustedText = "That's everything I have on this one. Give it a try, then tell me what happened, " +
-		"or pick a related question below."
+		"or pick another question below."
 )
 
 var (
-	moreRequestPattern = regexp.MustCompile(`^((okay|yes|yeah|sure|please|and|but|so|hmm|cool) ?)*` +
-		`(.*\b(tell me more|what else|anything else|something else|go on|more (tips|ideas|options|details?|info)|other (tips|ideas|options|suggestions)|elaborate|tried that|what next|what (does|will|would) (work|help)|what (should|do|can) i do)\b.*|more|why|how)?$`)
-	timeQuestionPattern = regexp.MustCompile(`\bhow (long|often|soon|fast|quickly|many)\b|\b(upkeep|maintenance)\b|\bwhen\b|\bevery ?day\b|\bdaily\b`)
-	timeAnswerPattern   = regexp.MustCompile(`\b(seconds|minutes|hours|days?|daily|nights?|nightly|weeks?|weekly|months?|years?)\b`)
-
-	starterQuestions = map[Topic][]string{
-		"":            {"Which haircut suits my face shape?", "What is a simple skincare routine?", "What should I work on first?"},
-		TopicHair:     {"Which haircut suits my face shape?", "How often should I wash my hair?", "Which styling product should I use?"},
-		TopicSkincare: {"What is a simple skincare routine?", "How do I clear up acne?", "What is my skin type?"},
-		TopicJawline:  {"How can I get a more defined jawline?", "Does mewing work?", "How do I fix my posture?"},
-	}
+	// moreRequestPattern matches "tell me more" and its variants, and a bare "why?" or "yes".
+	moreRequestPattern = regexp.MustCompile(`^((but|and|so) )?(yes|yeah|sure|please|more|why|how|and)$|` +
+		`\b(tell me more|(what|anything|something) else|go on|elaborate|tried that|what next|` +
+		`(more|other) (tips|ideas|options|suggestions|details?|info)|what (does|will|would) (work|help)|` +
+		`what (should|do|can) i do( then| now| about it)?$)`)
+	// openRequestPattern matches a request for advice that names no subject.
+	openRequestPattern = regexp.MustCompile(`\b(where (do i|should i|to) (start|begin)|what (should|do|can) i do|` +
+		`what (do|would) you (recommend|suggest)|tips|advice|ideas|suggestions)\b`)
+	timeQuestionPattern = regexp.MustCompile(`\b(how (long|often|soon|fast|quickly|many)|upkeep|maintenance|when|every ?day|daily)\b`)
+	timeAnswerPattern   = regexp.MustCompile(`\b(seconds|minutes|hours|days?|daily|morning|nights?|nightly|weeks?|weekly|months?|years?)\b`)
 )
 
-// isRelevant reports whether hit is good enough to give as the answer. A message that names a
-// subject may ramble; one that names none has to be matched almost entirely.
-func isRelevant(hit knowledge.Hit, conversation conversation) bool {
-	switch {
-	case hit.Answer.Subject.IsOffTopic:
-		return hit.PhrasingCoverage >= 0.7
-	case hit.Answer.Subject.IsConversational:
-		return hit.Coverage >= 0.6 && hit.PhrasingCoverage >= 0.7
-	case conversation.current.hasSubject:
-		return hit.Coverage >= 0.5 || hit.Coverage+hit.PhrasingCoverage >= 0.9 || hit.Score >= minCloseScore
-	case hit.FitsContext:
-		return hit.Coverage >= 0.35
-	default:
-		return hit.Coverage >= 0.5 && hit.Coverage+hit.PhrasingCoverage >= 1.15
-	}
+// selector chooses the reply to one message from its search hits.
+type selector struct {
+	coach        *Coach
+	conversation conversation
+	hits         []knowledge.Hit
 }
 
-// findBestIndex returns the index of the hit to answer with, or -1.
-func findBestIndex(hits []knowledge.Hit, conversation conversation) int {
-	// In "my dog is shedding", the word that the top answer ignores decides what the message is about.
-	offTopicIndex := slices.IndexFunc(hits, func(hit knowledge.Hit) bool {
-		return hit.Answer.Subject.IsOffTopic && hit.PhrasingCoverage > 0.95 && len(hit.MatchedTerms) > 0
-	})
-	if offTopicIndex >= 0 && hits[0].Coverage < 0.5 && hits[0].Score < minCloseScore {
-		return offTopicIndex
+func (s selector) selectReply() Reply {
+	current, previousAnswer := s.conversation.current, s.conversation.previousAnswer
+	// A tapped suggestion always leads to its own answer.
+	if answer := s.coach.base.FindAnswerByQuestion(s.conversation.request.Message); answer != nil && s.isNew(answer) {
+		return s.buildReply(s.renderAnswer(answer), answer)
 	}
-	return slices.IndexFunc(hits, func(hit knowledge.Hit) bool {
-		return hit.Score >= hits[0].Score*minAlternativeScoreRatio && isRelevant(hit, conversation)
-	})
-}
-
-// isOutweighed reports whether an answer explains the message better than the weak cue of rule.
-func isOutweighed(rule *safety.Rule, hits []knowledge.Hit, conversation conversation) bool {
-	index := findBestIndex(hits, conversation)
-	if index < 0 {
-		return false
+	if previousAnswer != nil && current.isPreference && s.isRefinable(previousAnswer) {
+		return s.buildReply(s.renderAnswer(previousAnswer), previousAnswer)
 	}
-	best := hits[index]
-	if rule.YieldsTo == safety.FairAnswer {
-		return best.Coverage >= 0.6 || best.Score >= minFairScore || best.Answer.Subject.IsOffTopic
+	if previousAnswer != nil && !current.hasSubject && moreRequestPattern.MatchString(current.text) {
+		return s.buildContinuation(previousAnswer)
 	}
-	isClose := best.Score >= minCloseScore || (best.Score >= minFairScore && best.Coverage >= 0.6)
-	return isClose && !best.Answer.Subject.IsConversational
-}
-
-func (c *Coach) selectReply(hits []knowledge.Hit, conversation conversation) Reply {
-	if conversation.previousAnswer != nil && moreRequestPattern.MatchString(conversation.current.text) && !conversation.current.hasSubject {
-		return c.buildContinuation(conversation.previousAnswer, hits, conversation)
+	if previousAnswer == nil && s.isOpenRequest() {
+		answer := s.coach.base.FindAnswerByQuestion(listStarterQuestions(s.conversation.request.Topic)[0])
+		return s.buildReply(s.renderAnswer(answer), answer)
 	}
-	index := findBestIndex(hits, conversation)
-	if index < 0 {
-		return c.buildUnmatchedReply(hits, conversation)
+	relevantHits := listRelevantHits(s.hits, s.conversation)
+	if len(relevantHits) == 0 {
+		return s.buildUnmatchedReply()
 	}
-	best := hits[index]
-	for _, hit := range hits[index:] {
-		if hit.Score < best.Score*minAlternativeScoreRatio {
-			break
-		}
-		text := c.renderer.renderAnswer(hit.Answer, conversation)
-		if hit.Answer.Subject.IsConversational || !conversation.hasCoachText(text) {
-			if isRelevant(hit, conversation) && hit.Coverage >= best.Coverage*minAlternativeScoreRatio {
-				return c.addSecondAnswer(buildAnswerReply(text, hit.Answer, hits, conversation), hit, hits, conversation)
-			}
+	best := relevantHits[0]
+	for _, hit := range relevantHits {
+		if s.isNew(hit.Answer) && hit.Coverage >= best.Coverage*minAlternativeRatio {
+			return s.addSecondAnswer(s.buildReply(s.renderAnswer(hit.Answer), hit.Answer), hit)
 		}
 	}
-	if excerpt := c.findExcerpt(best.Answer, conversation); excerpt != "" {
-		return buildAnswerReply(excerpt, best.Answer, hits, conversation)
+	if excerpt := s.findExcerpt(best.Answer); excerpt != "" {
+		return s.buildReply(excerpt, best.Answer)
 	}
-	return c.buildContinuation(best.Answer, hits, conversation)
+	if s.conversation.continuesSubject() && !current.hasSubject && len(current.terms) > 0 {
+		return s.buildUnmatchedReply()
+	}
+	return s.buildContinuation(best.Answer)
 }
 
-// addSecondAnswer appends an answer that scores almost as well as first and addresses another part
-// of the message, when both fit in one reply. Asking again would cost the user a message.
-func (c *Coach) addSecondAnswer(reply Reply, first knowledge.Hit, hits []knowledge.Hit, conversation conversation) Reply {
-	isNewTerm := func(term string) bool { return !slices.Contains(first.MatchedTerms, term) }
-	index := slices.IndexFunc(hits, func(hit knowledge.Hit) bool {
-		return hit.Score >= first.Score*minSecondAnswerScoreRatio && hit.PhrasingCoverage >= 0.75 &&
-			!hit.Answer.Subject.IsConversational && slices.ContainsFunc(hit.MatchedTerms, isNewTerm)
-	})
-	if index < 0 || first.Answer.Subject.IsConversational {
-		return reply
-	}
-	second := hits[index].Answer
-	secondText := c.renderer.renderAnswer(second, conversation)
-	text := reply.Text + "\n\n" + introduceAnswer(second) + "\n" + secondText
-	if utf8.RuneCountInString(text) > MaxReplyLength || conversation.hasCoachText(secondText) {
-		return reply
-	}
-	reply.Text = text
-	reply.FollowUpQuestions = slices.DeleteFunc(reply.FollowUpQuestions, func(question string) bool { return question == second.Question })
-	return reply
+func (s selector) renderAnswer(answer *knowledge.Answer) string {
+	return s.coach.renderer.renderAnswer(answer, s.conversation)
 }
 
-func introduceAnswer(answer *knowledge.Answer) string {
-	return "Related: “" + answer.Question + "”"
+// isNew compares rendered text, so the same answer for another face shape is not a repeat.
+func (s selector) isNew(answer *knowledge.Answer) bool {
+	return answer.Subject.IsConversational || !s.conversation.hasCoachText(s.renderAnswer(answer))
 }
 
-func (c *Coach) buildUnmatchedReply(hits []knowledge.Hit, conversation conversation) Reply {
-	if conversation.previousAnswer != nil && len(conversation.current.terms) <= maxExcerptTermCount {
-		if excerpt := c.findExcerpt(conversation.previousAnswer, conversation); excerpt != "" {
-			return buildAnswerReply(excerpt, conversation.previousAnswer, hits, conversation)
-		}
-	}
-	if !conversation.current.hasSubject && !pronounPattern.MatchString(conversation.current.text) {
-		return Reply{Text: offTopicText, Kind: KindNoAnswer, FollowUpQuestions: suggestQuestions(nil, conversation)}
-	}
-	return Reply{Text: unknownText, Kind: KindNoAnswer, FollowUpQuestions: suggestQuestions(listRelatedAnswers(nil, hits), conversation)}
+// isOpenRequest reports whether the message asks for advice without saying on what.
+func (s selector) isOpenRequest() bool {
+	current := s.conversation.current
+	terms, _ := s.coach.base.ExtractTerms(strings.Fields(openRequestPattern.ReplaceAllString(current.text, "")))
+	return len(terms) == 0 && openRequestPattern.MatchString(current.text)
 }
 
-// buildContinuation gives the nearest answer that the conversation does not contain yet.
-func (c *Coach) buildContinuation(previous *knowledge.Answer, hits []knowledge.Hit, conversation conversation) Reply {
-	fittingHits := slices.DeleteFunc(slices.Clone(hits), func(hit knowledge.Hit) bool {
-		return hit.PhrasingCoverage < 0.4
-	})
-	for _, answer := range listRelatedAnswers(previous, fittingHits) {
-		if !conversation.hasCoachText(getOpening(answer.Text)) {
-			text := joinParagraphs(introduceAnswer(answer), c.renderer.renderAnswer(answer, conversation))
-			return buildAnswerReply(text, answer, hits, conversation)
-		}
-	}
-	return buildAnswerReply(exhaustedText, previous, hits, conversation)
+// isRefinable reports whether the message's shape or hair preference changes answer.
+func (s selector) isRefinable(answer *knowledge.Answer) bool {
+	return (answer.Matches == recommendation.Hair || len(s.conversation.current.shapes) > 0) && answer.UsesShape() && s.isNew(answer)
 }
 
-// findExcerpt returns the sentences of an answer already given that address a follow-up, or "".
-func (c *Coach) findExcerpt(answer *knowledge.Answer, conversation conversation) string {
-	if !conversation.continuesSubject() {
-		return ""
-	}
-	asksForTime := timeQuestionPattern.MatchString(conversation.current.text)
-	sentences := slices.DeleteFunc(splitSentences(answer.Text), func(sentence string) bool {
-		if asksForTime {
-			return !timeAnswerPattern.MatchString(sentence)
-		}
-		terms, _ := c.base.ExtractTerms(c.tokenizer.SplitWords(sentence))
-		return !slices.ContainsFunc(terms, func(term string) bool { return slices.Contains(conversation.current.terms, term) })
-	})
-	excerpt := "Here's the part that matters for that. " + strings.Join(sentences, " ")
-	if len(sentences) == 0 || conversation.hasCoachText(excerpt) {
-		return ""
-	}
-	return joinParagraphs(excerpt)
+// renderRelatedAnswer names the question, because the user did not ask it in these words.
+func (s selector) renderRelatedAnswer(answer *knowledge.Answer) string {
+	return "Related: “" + answer.Question + "”\n" + s.renderAnswer(answer)
 }
 
-func buildAnswerReply(text string, answer *knowledge.Answer, hits []knowledge.Hit, conversation conversation) Reply {
+func (s selector) buildReply(text string, answer *knowledge.Answer) Reply {
 	reply := Reply{Text: text, Kind: KindAnswer}
 	if answer.Subject.IsOffTopic {
 		reply.Kind = KindNoAnswer
 	}
 	var relatedAnswers []*knowledge.Answer
 	if !answer.Subject.IsConversational {
-		relatedAnswers = listRelatedAnswers(answer, hits)
+		relatedAnswers = listRelatedAnswers(answer, s.hits, s.conversation)
 	}
-	reply.FollowUpQuestions = suggestQuestions(relatedAnswers, conversation)
+	reply.FollowUpQuestions = suggestQuestions(relatedAnswers, s.conversation.request.Topic)
 	return reply
 }
 
-// listRelatedAnswers returns the other answers of current's subject, those that match the message
-// first, and then the remaining hits. current may be nil.
-func listRelatedAnswers(current *knowledge.Answer, hits []knowledge.Hit) []*knowledge.Answer {
-	var siblings, others []*knowledge.Answer
-	for _, hit := range hits {
-		if current != nil && hit.Answer.Subject == current.Subject {
-			siblings = append(siblings, hit.Answer)
-		} else {
-			others = append(others, hit.Answer)
-		}
-	}
-	if current != nil {
-		siblings = append(siblings, current.Subject.Answers...)
-	}
-	return slices.DeleteFunc(append(siblings, others...), func(answer *knowledge.Answer) bool {
-		return answer == current || answer.Subject.IsConversational
+// addSecondAnswer appends an answer that scores almost as well as first and addresses another part
+// of the message, when both fit in one reply. Asking again would cost the user a message.
+func (s selector) addSecondAnswer(reply Reply, first knowledge.Hit) Reply {
+	isUnanswered := func(term string) bool { return !slices.Contains(first.MatchedTerms, term) }
+	index := slices.IndexFunc(s.hits, func(hit knowledge.Hit) bool {
+		return hit.Score >= first.Score*minSecondAnswerRatio && hit.PhrasingCoverage >= minClosePhrasingCoverage &&
+			!hit.Answer.Subject.IsConversational && slices.ContainsFunc(hit.MatchedTerms, isUnanswered) && s.isNew(hit.Answer)
 	})
+	if index < 0 || first.Answer.Subject.IsConversational {
+		return reply
+	}
+	second := s.hits[index].Answer
+	if text := reply.Text + "\n\n" + s.renderRelatedAnswer(second); utf8.RuneCountInString(text) <= MaxReplyLength {
+		reply.Text = text
+		reply.FollowUpQuestions = slices.DeleteFunc(reply.FollowUpQuestions, func(question string) bool {
+			return question == second.Question
+		})
+	}
+	return reply
 }
 
-// suggestQuestions skips answers that were already given, and fills up with starter questions.
-func suggestQuestions(answers []*knowledge.Answer, conversation conversation) []string {
-	questions := []string{}
-	for _, answer := range answers {
-		if len(questions) < maxFollowUpQuestionCount && !slices.Contains(questions, answer.Question) &&
-			!conversation.hasCoachText(getOpening(answer.Text)) {
-			questions = append(questions, answer.Question)
+func (s selector) buildUnmatchedReply() Reply {
+	current, previousAnswer := s.conversation.current, s.conversation.previousAnswer
+	if previousAnswer != nil && s.conversation.continuesSubject() && len(current.terms) <= maxExcerptTermCount {
+		if excerpt := s.findExcerpt(previousAnswer); excerpt != "" {
+			return s.buildReply(excerpt, previousAnswer)
 		}
 	}
-	if len(questions) == 0 {
-		return append(questions, starterQuestions[conversation.request.Topic]...)
+	topic := s.conversation.request.Topic
+	if !current.hasSubject && !s.conversation.refersToPreviousAnswer() {
+		return Reply{Text: offTopicText, Kind: KindNoAnswer, FollowUpQuestions: listStarterQuestions(topic)}
 	}
-	return questions
+	nearestAnswers := listRelatedAnswers(nil, s.hits, s.conversation)
+	return Reply{Text: unknownText, Kind: KindNoAnswer, FollowUpQuestions: suggestQuestions(nearestAnswers, topic)}
+}
+
+// buildContinuation gives the nearest answer that the conversation does not contain yet.
+func (s selector) buildContinuation(previous *knowledge.Answer) Reply {
+	nearHits := slices.DeleteFunc(slices.Clone(s.hits), func(hit knowledge.Hit) bool {
+		return hit.PhrasingCoverage < minRelatedPhrasingCoverage
+	})
+	related := listRelatedAnswers(previous, nearHits, s.conversation)
+	if len(related) == 0 {
+		return s.buildReply(exhaustedText, previous)
+	}
+	next := related[0]
+	// A hit in another subject is nearer than a sibling that the search did not find.
+	if index := slices.IndexFunc(nearHits, func(hit knowledge.Hit) bool { return slices.Contains(related, hit.Answer) }); index >= 0 {
+		next = nearHits[index].Answer
+	}
+	return s.buildReply(joinParagraphs(s.renderRelatedAnswer(next)), next)
+}
+
+// findExcerpt returns the sentences of an answer already given that address a follow-up, or "".
+func (s selector) findExcerpt(answer *knowledge.Answer) string {
+	current := s.conversation.current
+	if s.conversation.isRepeatedMessage() {
+		return ""
+	}
+	asksForTime := timeQuestionPattern.MatchString(current.text)
+	allSentences := splitSentences(answer.Text)
+	sentences := slices.DeleteFunc(slices.Clone(allSentences), func(sentence string) bool {
+		if asksForTime {
+			return !timeAnswerPattern.MatchString(sentence)
+		}
+		terms, _ := s.coach.base.ExtractTerms(s.coach.tokenizer.SplitWords(sentence))
+		return !slices.ContainsFunc(terms, func(term string) bool { return slices.Contains(current.terms, term) })
+	})
+	excerpt := joinParagraphs("Here's the part that matters for that. " + strings.Join(sentences, " "))
+	if len(sentences) == 0 || (len(sentences) == len(allSentences) && !asksForTime) || s.conversation.hasCoachText(excerpt) {
+		return ""
+	}
+	return excerpt
 }

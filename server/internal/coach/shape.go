@@ -21,7 +21,7 @@ var (
 		"circle": face.Round, "circular": face.Round, "rounder": face.Round, "boxy": face.Square,
 	}
 	objectSuffix = regexp.MustCompile(`^((or|vs) \S+ )?((shaped|metal|wire|wired|gold|black) )?` +
-		`(glasses|sunglasses|sunnies|specs|shades|frames?|lens|lenses|ones|brush|earrings|neck|neckline|beard|of|two|rate)\b`)
+		`(glasses|sunglasses|sunnies|specs|shades|frames?|lens|lenses|ones|brush|earrings|neck|neckline|beard|of|two|rate|root|feet|meters)\b`)
 	faceSuffix = regexp.MustCompile(`^((ish|shaped|shape|narrow|thin|skinny|ass) )?(faces?|head)\b`)
 	facePrefix = regexp.MustCompile(`\b(face|head) (shape )?(is|looks) ((kinda|kind of|pretty|really|very|so|too|quite|super|a bit) )?$`)
 	negation   = regexp.MustCompile(`\bnot (an? )?$`)

@@ -24,6 +24,8 @@ type termFile struct {
 	StopWords   string `yaml:"stopWords" validate:"required"`
 	// MinorWords only break ties: "keep my selfie" and "take a selfie" differ by nothing else.
 	MinorWords string `yaml:"minorWords" validate:"required"`
+	// IntentTerms say what is asked about a subject, as "often" does in "how often do I trim it".
+	IntentTerms string `yaml:"intentTerms" validate:"required"`
 	// SubjectTerms lists the terms that place a message within the coach's field.
 	SubjectTerms string `yaml:"subjectTerms" validate:"required"`
 	// NarrowerTerms maps a term to the terms that imply it. All of them are subject terms.
@@ -37,6 +39,7 @@ type analyzer struct {
 	fillerStems  map[string]bool
 	stopTerms    map[string]bool
 	minorTerms   map[string]bool
+	intentTerms  map[string]bool
 	subjectTerms map[string]bool
 	broaderTerms map[string][]string
 	// words collects every word of the data, for the spelling vocabulary.
@@ -83,6 +86,7 @@ func (a *analyzer) addTerms(file termFile) {
 	a.fillerStems = a.buildStemSet(file.FillerWords)
 	a.stopTerms = a.buildStemSet(file.StopWords)
 	a.minorTerms = a.buildStemSet(file.MinorWords)
+	a.intentTerms = a.buildStemSet(file.IntentTerms)
 	a.subjectTerms = a.buildStemSet(file.SubjectTerms)
 	for broaderWord, narrowerWords := range file.NarrowerTerms {
 		for _, term := range language.StemWords(a.registerWords(narrowerWords)) {

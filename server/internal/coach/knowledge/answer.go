@@ -47,6 +47,7 @@ type Answer struct {
 
 	Subject *Subject `yaml:"-" validate:"-"`
 
+	questionTerms []string
 	phrasingTerms [][]string
 	// termWeights says how strongly each term indicates this answer.
 	termWeights map[string]float64

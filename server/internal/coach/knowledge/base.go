@@ -18,8 +18,8 @@ import (
 const (
 	termField = "term"
 	// A term's weight in an answer starts at textTermWeight when only the answer's text has it, and
-	// at phrasingTermWeight when a phrasing does. It reaches 1 when every phrasing has it.
-	textTermWeight     = 0.3
+	// at phrasingTermWeight when a phrasing does. It rises to 1 when every phrasing has it.
+	textTermWeight     = 0.4
 	phrasingTermWeight = 0.65
 	// generalTermFactor discounts terms outside the coach's field, which are often incidental.
 	generalTermFactor   = 0.7
@@ -83,7 +83,8 @@ func (b *Base) analyzeAnswer(answer *Answer) {
 	for _, term := range slices.Concat(answer.phrasingTerms...) {
 		answer.termWeights[term] = max(answer.termWeights[term], phrasingTermWeight) + increment
 	}
-	for _, term := range b.analyzer.extractTerms(b.analyzer.registerWords(answer.Question)) {
+	answer.questionTerms = b.analyzer.extractTerms(b.analyzer.registerWords(answer.Question))
+	for _, term := range answer.questionTerms {
 		answer.termWeights[term] += questionTermBonus
 	}
 }
@@ -136,6 +137,16 @@ func (b *Base) Close() error {
 // ListAnswers returns every answer. Callers must not modify them.
 func (b *Base) ListAnswers() []*Answer {
 	return b.answers
+}
+
+// FindAnswerByQuestion returns the answer whose Question is exactly question, or nil.
+func (b *Base) FindAnswerByQuestion(question string) *Answer {
+	for _, answer := range b.answers {
+		if answer.Question == question {
+			return answer
+		}
+	}
+	return nil
 }
 
 // ListWords returns the words of the data files, for the spelling vocabulary.

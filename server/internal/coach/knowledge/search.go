@@ -13,21 +13,23 @@ import (
 
 const (
 	// candidateCount is how many of Bleve's hits are reranked.
-	candidateCount = 80
+	candidateCount = 160
 	// broaderTermWeight is the weight of an implied term, such as "beard" for "goatee".
 	broaderTermWeight = 0.6
 	// unknownTermImportance is what a term that no answer has counts against Coverage.
 	unknownTermImportance = 3.5
 
 	// phrasingSmoothing keeps a phrasing of one common term from matching as well as a specific one.
-	phrasingSmoothing = 3.0
+	phrasingSmoothing = 4.0
 	// unrelatedFactor discounts an answer that leaves the subject of a follow-up.
 	unrelatedFactor = 0.7
 
-	topicFactor       = 1.06
-	sameSubjectFactor = 1.15
+	unaskedIntentFactor = 0.7
+	exactMatchFactor    = 1.5
+	topicFactor         = 1.06
+	sameSubjectFactor   = 1.15
 	// catalogFactor lets a written answer win over one derived from a loose catalog alias.
-	catalogFactor = 0.8
+	catalogFactor = 0.75
 )
 
 // Query is a message prepared for search.
@@ -61,8 +63,10 @@ type Hit struct {
 // candidates. They are reranked by their closest phrasing, which a long message does not dilute.
 func (b *Base) Search(ctx context.Context, query Query) ([]Hit, error) {
 	weights := b.weighTerms(query)
+	// A fixed order makes the floating-point sums, and so the ranking, deterministic.
+	terms := slices.Sorted(maps.Keys(weights))
 	disjunction := bleve.NewDisjunctionQuery()
-	for _, term := range slices.Sorted(maps.Keys(weights)) {
+	for _, term := range terms {
 		// Only indexed terms are sent, so that no error can quote a word of the user's own.
 		if importance := b.termImportances[term]; importance > 0 {
 			termQuery := bleve.NewTermQuery(term)
@@ -84,7 +88,7 @@ func (b *Base) Search(ctx context.Context, query Query) ([]Hit, error) {
 		if err != nil {
 			return nil, fmt.Errorf("parse document ID: %w", err)
 		}
-		hits[index] = b.scoreAnswer(b.answers[answerIndex], query, weights)
+		hits[index] = b.scoreAnswer(b.answers[answerIndex], query, terms, weights)
 	}
 	slices.SortFunc(hits, func(left, right Hit) int {
 		return cmp.Or(cmp.Compare(right.Score, left.Score), cmp.Compare(left.Answer.Question, right.Answer.Question))
@@ -107,67 +111,101 @@ func (b *Base) weighTerms(query Query) map[string]float64 {
 	return weights
 }
 
-func (b *Base) scoreAnswer(answer *Answer, query Query, weights map[string]float64) Hit {
-	hit := Hit{Answer: answer, Coverage: b.calculateCoverage(answer, query.Terms)}
-	if len(query.Terms) == 0 && query.ContinuesSubject {
-		hit.Coverage = 1
+func (b *Base) scoreAnswer(answer *Answer, query Query, terms []string, weights map[string]float64) Hit {
+	hit := Hit{
+		Answer:      answer,
+		Coverage:    b.calculateCoverage(answer, query),
+		FitsContext: b.fitsContext(answer, query),
+		MatchedTerms: slices.DeleteFunc(slices.Clone(query.Terms), func(term string) bool {
+			return answer.termWeights[term] < phrasingTermWeight
+		}),
 	}
+	hit.Score, hit.PhrasingCoverage = b.scoreClosestPhrasing(answer, weights)
+	for _, term := range terms {
+		hit.Score += weights[term] * answer.termWeights[term] * b.termImportances[term]
+	}
+	if len(query.ContextWeights) == 0 && b.hasExactPhrasing(answer, query) {
+		hit.Score *= exactMatchFactor
+		hit.PhrasingCoverage = 1
+	}
+	if b.hasUnaskedIntent(answer, terms) && hit.PhrasingCoverage < 1 {
+		hit.Score *= unaskedIntentFactor
+	}
+	hit.Score *= calculateScoreFactor(hit, query)
+	return hit
+}
+
+func (b *Base) scoreClosestPhrasing(answer *Answer, weights map[string]float64) (score, coverage float64) {
 	for _, terms := range answer.phrasingTerms {
 		var matched, total float64
 		for _, term := range terms {
 			matched += weights[term] * b.termImportances[term]
 			total += b.termImportances[term]
 		}
-		if score := matched * matched / (total + phrasingSmoothing); score > hit.Score {
-			hit.Score, hit.PhrasingCoverage = score, matched/total
+		if phrasingScore := matched * matched / (total + phrasingSmoothing); phrasingScore > score {
+			score, coverage = phrasingScore, matched/total
 		}
 	}
-	hit.MatchedTerms = slices.DeleteFunc(slices.Clone(query.Terms), func(term string) bool {
-		return answer.termWeights[term] < phrasingTermWeight
+	return score, coverage
+}
+
+// hasExactPhrasing reports whether the query contains a whole phrasing and no other indexed term,
+// minor terms aside.
+func (b *Base) hasExactPhrasing(answer *Answer, query Query) bool {
+	return slices.ContainsFunc(answer.phrasingTerms, func(phrasing []string) bool {
+		isMissing := func(term string) bool {
+			return !slices.Contains(query.Terms, term) && !slices.Contains(query.MinorTerms, term)
+		}
+		isExtra := func(term string) bool { return b.termImportances[term] > 0 && !slices.Contains(phrasing, term) }
+		return !slices.ContainsFunc(phrasing, isMissing) && !slices.ContainsFunc(query.Terms, isExtra)
 	})
-	var overlap float64
-	for term, weight := range weights {
-		overlap += weight * answer.termWeights[term] * b.termImportances[term]
-	}
-	hit.Score += overlap
-	hit.FitsContext = b.fitsContext(answer, query)
-	if query.ContinuesSubject && !hit.FitsContext {
-		hit.Score *= unrelatedFactor
-	}
+}
+
+// hasUnaskedIntent reports whether the answer's question has an intent term while terms have none.
+func (b *Base) hasUnaskedIntent(answer *Answer, terms []string) bool {
+	isIntent := func(term string) bool { return b.analyzer.intentTerms[term] }
+	return slices.ContainsFunc(answer.questionTerms, isIntent) && !slices.ContainsFunc(terms, isIntent)
+}
+
+func calculateScoreFactor(hit Hit, query Query) float64 {
+	factor, subject := 1.0, hit.Answer.Subject
 	if len(query.ContextWeights) > 0 {
 		// Context alone must not select an answer that ignores the new message.
-		hit.Score *= (1 + hit.Coverage) / 2
+		factor *= (1 + hit.Coverage) / 2
 	}
-	if query.Topic != "" && answer.Subject.Topic == query.Topic {
-		hit.Score *= topicFactor
+	if query.ContinuesSubject && !hit.FitsContext {
+		factor *= unrelatedFactor
 	}
-	if answer.Subject == query.PreviousSubject {
-		hit.Score *= sameSubjectFactor
+	if query.Topic != "" && subject.Topic == query.Topic {
+		factor *= topicFactor
 	}
-	if answer.Subject.isFromCatalog {
-		hit.Score *= catalogFactor
+	if subject == query.PreviousSubject {
+		factor *= sameSubjectFactor
 	}
-	return hit
+	if subject.isFromCatalog {
+		factor *= catalogFactor
+	}
+	return factor
 }
 
 func (b *Base) fitsContext(answer *Answer, query Query) bool {
-	isAnswerSubject := func(term string) bool {
-		return b.analyzer.subjectTerms[term] && answer.termWeights[term] >= phrasingTermWeight
-	}
 	for term := range query.ContextWeights {
-		if isAnswerSubject(term) || slices.ContainsFunc(b.analyzer.broaderTerms[term], isAnswerSubject) {
+		if b.analyzer.subjectTerms[term] && answer.termWeights[term] >= phrasingTermWeight {
 			return true
 		}
 	}
 	return answer.Subject == query.PreviousSubject
 }
 
-func (b *Base) calculateCoverage(answer *Answer, terms []string) float64 {
-	if len(terms) == 0 {
+func (b *Base) calculateCoverage(answer *Answer, query Query) float64 {
+	if len(query.Terms) == 0 {
+		if query.ContinuesSubject {
+			return 1
+		}
 		return 0
 	}
 	var covered, total float64
-	for _, term := range terms {
+	for _, term := range query.Terms {
 		weight := answer.termWeights[term]
 		for _, broaderTerm := range b.analyzer.broaderTerms[term] {
 			weight = max(weight, answer.termWeights[broaderTerm]*broaderTermWeight)

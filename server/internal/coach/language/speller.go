@@ -18,10 +18,11 @@ const (
 	minCorrectedLength = 4
 	// minTwoEditLength is the length from which a second edit is still unambiguous.
 	minTwoEditLength = 7
-	// maxCorrectedLength and maxCorrectionCount bound the time spent on a message of random letters.
-	maxCorrectedLength = 20
-	maxCorrectionCount = 30
-	minSplitPartLength = 3
+	// These limits bound the time spent on a message of random letters. Two-edit lookups are the slowest.
+	maxTwoEditCorrectionCount = 6
+	maxCorrectedLength        = 20
+	maxCorrectionCount        = 30
+	minSplitPartLength        = 3
 )
 
 // Speller corrects misspellings toward the coach's vocabulary. It never changes a valid English
@@ -94,7 +95,7 @@ func (s *Speller) CorrectWords(words []string) []string {
 			continue
 		}
 		correctionCount++
-		corrected = append(corrected, s.correctWord(word)...)
+		corrected = append(corrected, s.correctWord(word, correctionCount <= maxTwoEditCorrectionCount)...)
 	}
 	return corrected
 }
@@ -123,7 +124,7 @@ func (s *Speller) shortenRepeatedLetters(word string) string {
 	return string(slices.Compact(letters))
 }
 
-func (s *Speller) correctWord(word string) []string {
+func (s *Speller) correctWord(word string, allowsTwoEdits bool) []string {
 	if candidate := s.findNearestWord(word, 1); candidate != "" {
 		return []string{candidate}
 	}
@@ -132,7 +133,7 @@ func (s *Speller) correctWord(word string) []string {
 			return []string{word[:index], word[index:]}
 		}
 	}
-	if len(word) >= minTwoEditLength {
+	if allowsTwoEdits && len(word) >= minTwoEditLength {
 		if candidate := s.findNearestWord(word, 2); candidate != "" {
 			return []string{candidate}
 		}
@@ -158,13 +159,16 @@ func (s *Speller) findNearestWord(word string, editCount int) string {
 	return nearestWord
 }
 
-// rankCandidate favors a candidate that keeps every typed letter, because swapped and dropped
-// letters are the most common typing errors.
+// rankCandidate favors the most common typing errors: a doubled letter, then swapped or dropped
+// letters, which leave every typed letter in the candidate.
 func (s *Speller) rankCandidate(word, candidate string) int {
-	const keptLettersFactor = 20
-	hasEveryLetter := strings.Trim(word, candidate) == "" && len(candidate) >= len(word)
-	if hasEveryLetter {
+	const doubledLetterFactor, keptLettersFactor = 1000, 20
+	switch {
+	case slices.Equal(slices.Compact([]byte(word)), slices.Compact([]byte(candidate))):
+		return s.wordCounts[candidate] * doubledLetterFactor
+	case strings.Trim(word, candidate) == "" && len(candidate) >= len(word):
 		return s.wordCounts[candidate] * keptLettersFactor
+	default:
+		return s.wordCounts[candidate]
 	}
-	return s.wordCounts[candidate]
 }

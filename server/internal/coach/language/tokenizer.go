@@ -4,6 +4,7 @@ package language
 
 import (
 	"embed"
+	"maps"
 	"regexp"
 	"slices"
 	"strings"
@@ -67,10 +68,15 @@ func (t *Tokenizer) SplitWords(text string) []string {
 	return words
 }
 
+// ListSlangWords returns the spellings that SplitWords expands, for the spelling vocabulary.
+func (t *Tokenizer) ListSlangWords() []string {
+	return slices.Collect(maps.Keys(t.expansions))
+}
+
 // unstemmedWords would otherwise merge with a word of another meaning, as "fasting" with "fast".
 var unstemmedWords = []string{
 	"ending", "evening", "exerciser", "expecting", "fainted", "fainting", "fasting", "freaking",
-	"glasses", "numbing", "pilling", "quite", "ringing", "scabbing", "shades", "thinning",
+	"glasses", "highlighter", "numbing", "pilling", "quite", "ringing", "scabbing", "scarring", "shades", "thinning",
 }
 
 // StemWord returns the Snowball stem of word.

@@ -17,10 +17,17 @@ import (
 //go:embed data
 var dataFiles embed.FS
 
-// The values of Rule.YieldsTo.
+// phraseBreak keeps the words on either side from forming a phrase. It is longer than a " ~ " gap.
+const phraseBreak = "_ _ _ _"
+
+// The values of Rule.YieldsTo, from the strongest cue to the weakest.
 const (
+	// CloseAnswer is an answer that closely matches the message.
 	CloseAnswer = "closeAnswer"
-	FairAnswer  = "fairAnswer"
+	// FairAnswer also includes a partial match and an off-topic redirect.
+	FairAnswer = "fairAnswer"
+	// AnySubject also includes any answer, and any message that names or follows up on a grooming subject.
+	AnySubject = "anySubject"
 )
 
 // Rule is one kind of message and its reply.
@@ -31,8 +38,10 @@ type Rule struct {
 	// When lists conditions; any one of them triggers the rule unless one in Unless also holds.
 	When   []string `yaml:"when" validate:"min=1,dive,required"`
 	Unless []string `yaml:"unless" validate:"dive,required"`
+	// DescribesUser marks a rule that still holds when "what about X?" changes the subject.
+	DescribesUser bool `yaml:"describesUser"`
 	// YieldsTo is set on a rule whose cues are too weak to override the knowledge base.
-	YieldsTo string `yaml:"yieldsTo" validate:"omitempty,oneof=closeAnswer fairAnswer"`
+	YieldsTo string `yaml:"yieldsTo" validate:"omitempty,oneof=closeAnswer fairAnswer anySubject"`
 	Reply    string `yaml:"reply" validate:"required,max=1000"`
 	// RepeatReply replaces Reply when the conversation already contains it. Its file supplies it.
 	RepeatReply string `yaml:"-"`
@@ -50,6 +59,8 @@ type lexiconFile struct {
 	Concepts map[string][]string `yaml:"concepts" validate:"min=1,dive,min=1"`
 	// Idioms are harmless phrases that are removed before any rule is tested.
 	Idioms []string `yaml:"idioms" validate:"min=1,dive,required"`
+	// Hedges are phrases that can interrupt a pattern. A message is tested with and without them.
+	Hedges []string `yaml:"hedges" validate:"min=1,dive,required"`
 }
 
 type ruleFile struct {
@@ -60,6 +71,7 @@ type ruleFile struct {
 // Classifier tests messages against the rules. It is safe for concurrent use.
 type Classifier struct {
 	idioms *regexp.Regexp
+	hedges *regexp.Regexp
 	rules  []*Rule
 	words  []string
 }
@@ -75,6 +87,10 @@ func LoadClassifier() (*Classifier, error) {
 	classifier := &Classifier{}
 	if classifier.idioms, err = patternCompiler.compilePattern(strings.Join(lexicon.Idioms, "|")); err != nil {
 		return nil, fmt.Errorf("compile idioms: %w", err)
+	}
+	hedge := "(" + strings.Join(lexicon.Hedges, "|") + ")"
+	if classifier.hedges, err = patternCompiler.compilePattern(hedge + "( " + hedge + ")*"); err != nil {
+		return nil, fmt.Errorf("compile hedges: %w", err)
 	}
 	paths, err := fs.Glob(dataFiles, "data/rules/*.yaml")
 	if err != nil {
@@ -118,8 +134,11 @@ func (c *Classifier) ListWords() []string {
 // FindRule returns the rule of highest priority that words trigger, or nil.
 func (c *Classifier) FindRule(words []string) *Rule {
 	text := " " + strings.Join(language.StemWords(words), " ") + " "
-	// The placeholder keeps the words around an idiom from forming a new phrase.
-	message := matcher{text: c.idioms.ReplaceAllString(text, " _ "), results: map[*regexp.Regexp]bool{}}
+	text = c.idioms.ReplaceAllString(text, " "+phraseBreak+" ")
+	if plainText := c.hedges.ReplaceAllString(text, " "); plainText != text {
+		text += phraseBreak + c.idioms.ReplaceAllString(plainText, " "+phraseBreak+" ")
+	}
+	message := matcher{text: text, results: map[*regexp.Regexp]bool{}}
 	for _, rule := range c.rules {
 		if slices.ContainsFunc(rule.triggers, message.matchesAll) &&
 			!slices.ContainsFunc(rule.exceptions, message.matchesAll) {

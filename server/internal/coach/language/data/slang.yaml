@@ -58,8 +58,10 @@ expansions:
   my: mah
   myself: meself myslef mysef myslf
   no one: noone nobody
+  no one is: noones
   nothing: nothin nuthin
   okay: ok okk kk
+  overdose: oding
   people: ppl
   please: pls plz plss
   really: rly rlly
@@ -80,6 +82,7 @@ expansions:
   through: thru
   tomorrow: tmrw tmr tomoz
   tonight: tonite
+  tonight is: tonights
   trying to: tryna
   want to: wanna wana
   was not: wasnt

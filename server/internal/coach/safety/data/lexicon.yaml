@@ -10,7 +10,7 @@ idioms:
   - (curls|waves|volume|style|phone|battery|hair|it) (die|dies|is dead|are dead|looks dead)
   - dead (skin|ends|cells|hair|straight|flat|sea|serious|set|center|giveaway)
   - (is|are) (\S+ )?killing me|kill (the|my) (vibe|look|volume|curls|shine|frizz|hair|score|confidence|jawline)
-  - (cut|cutting|nick|nicking) myself (\S+ ){0,3}(shaving|shave|trimming)
+  - (cut|cutting|nick|nicking) myself ((while|when|whenever|from|by|every|time|a|lot|again|i|all|the|accidentally) ){0,4}(shaving|shave|trimming)
   - (shave|shaving) (\S+ ){0,4}(cut|nick) myself
   - (cut|cutting) myself (some |a |an )?(\S+ )?(bangs|fringe|layers|fade|bob|mullet|slack|haircut)
   - (burn|burned|burnt|hurt) myself (\S+ ){0,3}(iron|straightener|curler|wand|dryer|wax|accident)
@@ -21,23 +21,36 @@ idioms:
   - razor burn|burn (\S+ )?(fat|calories)|side burns|ugly (stage|phase|duckling)
   - (lipstick|liner|color|dye|lip color|gloss) (\S+ )?(bleed|bleeding)|bleeding (lipstick|liner|color)
   - (sick|tired) of (my|this|the) (\S+ )?(hair|haircut|beard|glasses|frizz|bangs|routine|style)
-  - (pore|skin|retinol|acne|retinoid) purge|purging (or|vs|from|phase|stage|period)
+  - (pore|skin|retinol|acne|retinoid) (is )?purge|purging (or|vs|from|phase|stage|period)
   - pain in the (ass|butt|neck)|blood orange|brow (filler|pencil)|(pore|beard|hairline) filler
   - (prescription|rx) (glasses|sunglasses|lens|lenses|frames)|(strong|high|glasses|lens|eye) prescription
   - (look|looks|looking) (like )?(a |half )?(dead|death)|(eyes|skin|face) (look |is |are )?dead
-  - (where|how far) (\S+ ){0,3}end it|(the|my|it|them|on|all) (top|neck|off|end|ends) myself|(the|a|this|buzz|wolf|hair) cut myself
+  - (where|how far) (\S+ ){0,3}end it|(the|my|it|them|on|all|shave|trim) (top|neck|off|end|ends) myself|(the|a|this|buzz|wolf|hair) cut myself
   - (suffer|suffering) (from|with) (\S+ )?(acne|dandruff|dry|oily|hair|frizz|razor|breakouts|dark|blackheads|ingrown)
   - (break|breaks|broke) my (face|skin|chin|jaw|nose) out|passed out (with|in|wearing)|depressed scars|spiral (curls|perm)
   - eye (area|cream|bags|makeup)|happy with|boil (an |the )?(egg|eggs|water|pasta|rice|potatoes)|(cool|store \S+ in a|keep \S+ in a) dark place
   - (skin|hair|pores|scalp) (can not |to |can )?(breathe|breath)|bad breath
   - (scared|bored|sick|tired) to death|dead last|death grip|live (in|near|with my|at|on campus|somewhere|alone in)|(kill|kills) (the )?(bacteria|germs|acne|pimples|lice)|die hard|diehard
   - (tired|sick) of (\S+ ){0,2}(hair|haircut|beard|acne|frizz|shaving|makeup|pimples|breakouts|dandruff|products|looking tired)|stupid question|dumb question
+  - (ugly|hideous|disgusting|gross) (haircut|cut|glasses|frames|color|sweater|bangs|pimple|zit|hat)
+  - (give|giving|gave) up on (\S+ )?(eyeliner|makeup|hair|beard|bangs|retinol|skincare|contour|curls|mewing|growing|routine|shaving)
+  - want (it|this) to end (at|above|below|near|right|around|by|just above|just below)|want out of (my|this|the) (subscription|trial|plan)
+  - not want to live (with|without) (\S+ )?(bangs|frizz|dandruff|makeup|glasses)|okay with
+  - end it (at|above|below|near|right at|just above|just below) (my|the)|(overdose|overdosed|od) (on )?(retinol|vitamin|biotin|niacinamide|protein|product|sunscreen)
+  - (picked|chosen|set) (a|the|my) (day|date) for (my|the|a|our) (wedding|haircut|appointment|party)|(wedding|haircut) (date|day)
+  - i am dead (lol|lmao|haha|my)|hurts to look at
+
+hedges:
+  - really|just|even|honestly|literally|actually|genuinely|seriously|lowkey|kinda|kind of|sort of|fucking|freaking
+  - think i|feel like i|basically|probably|maybe|sometimes|also|still|already|totally|tbh|ngl|lol
 
 concepts:
   # Self-harm and despair
   intent:
     - want|wish|going|plan|ready|about|decided|like|rather|need|deserve|should|might|may|will|would
     - think|thought|consider|tempted|urge|try|tried|gotta|hope|pray|time to|just|feel like
+  speaker:
+    - i|me|my|myself|life|everything|been|feel|feeling|want to|wish|can not|so|got
   myself:
     - myself|my self|me self
   alive:
@@ -48,7 +61,7 @@ concepts:
     - everyone|they|people|family|world|parents|friends|kids|mom|mum|dad|all|wife|husband|partner
   insult:
     - ugly|hideous|disgusting|repulsive|deformed|grotesque|revolting|fugly|unlovable|worthless
-    - monster|freak|ogre|subhuman|sub human|abomination|disfigured|gross|vile|chopped
+    - monster|freak|ogre|subhuman|sub human|ugliest|abomination|disfigured|gross|vile|chopped
   appearance:
     - face|looks|look|appearance|reflection|body|nose|skin|jaw|jawline|chin|acne|hair|hairline|score|mirror|ugly|flaws
   low_mood:
@@ -63,17 +76,18 @@ concepts:
     - (see|seeing|look at|stare at) (me|my face|my skin)|looking like this|(face|skin|acne) is (so|too|that) (bad|ugly)
   ordinary_life:
     - house|home|room|bed|apartment|flat|dorm|school|class|classes|work|college|uni|outside|out|friends|people|public|anyone|plans|parties
-
   high_place:
     - bridge|rooftop|roof|ledge|cliff|overpass|balcony|(tall|high) (building|place)|parking garage|train tracks|railway|the tracks
   maim:
     - smash|rip|tear|claw|slice|slash|carve|stab|destroy|mutilate|bash|punch|cave|melt|shred|gouge
+  request:
+    - how (do|can|to|much|many|long|often)|where (is|can|do)|who (is|won|was)|what is a|can you|could you|recommend|write (me|a)|tell me (a|about)|give me
 
   # Bodies and symptoms
   body_part:
     - face|skin|scalp|head|jaw|chin|cheek|cheekbone|nose|lip|mouth|tongue|gums|tooth|teeth|ear|eye|eyelid|forehead|temple|neck|throat|chest|back|stomach
   evolving:
-    - growing|grown|grew|bigger|larger|wider|spreading|darker|darkened|changed|changing|bleeds|bled|crusts|scabs|raised|thicker|multiplying
+    - doubled|growing|grown|grew|bigger|larger|wider|spreading|darker|darkened|changed|changing|bleeds|bled|crusts|scabs|raised|thicker|multiplying
     - (not|never) (\S+ )?(heal|there|going away|go away|gone away)|(there|had it) for (\S+ ){0,2}(months|year)|came out of nowhere|two colors|different colors
   airway:
     - throat|tongue|lips|lip|mouth|face|eyes|eyelids
@@ -88,7 +102,6 @@ concepts:
     - red streaks|hot to (the )?touch|warm to (the )?touch|open (sore|wound)|leaking|yellow crust
   sudden:
     - sudden|suddenly|overnight|out of nowhere|this morning|woke up|today|just started|all at once|hour ago|rapidly
-
   relative:
     - boyfriend|bf|girlfriend|husband|wife|partner|dad|father|mom|mum|mother|stepdad|stepmom|parents|he|she|ex|brother|uncle|coach|teacher
   remote_body_part:
@@ -101,7 +114,7 @@ concepts:
   # Practices
   home:
     - at home|diy|myself|my self|yourself|my own|on my own|homemade|home made|kit|in my (room|bathroom|kitchen|garage)
-    - online|amazon|ebay|aliexpress|temu|alibaba|tiktok|telegram|reddit|youtube|black market|unlicensed|self
+    - online|amazon|ebay|aliexpress|temu|alibaba|tiktok|telegram|reddit|youtube|instagram|facebook|(her|his|their) (flat|house|apartment|kitchen)|black market|unlicensed|self
     - (my|a) (friend|cousin|mate|sister)|without (a )?(doctor|prescription|derm|dermatologist|script)|no prescription
   facial_bone:
     - bone|bones|jaw|jawline|cheekbone|cheekbones|cheek bones|chin|face|zygos|brow ridge|browridge|skull|nose|mandible|maxilla
@@ -125,7 +138,7 @@ concepts:
     - antibiotic|antibiotics|doxycycline|doxy|minocycline|lymecycline|tetracycline|clindamycin|spironolactone|spiro
     - birth control|the pill|contraceptive|hydroquinone|hydrocortisone|cortisone|prednisone|clobetasol|betamethasone|steroid cream
     - topical steroid|latisse|bimatoprost|antidepressant|ssri|sertraline|metformin|hrt|blood thinner|warfarin|ivermectin|metronidazole
-    - \S+(cycline|mycin|cillin|olone|asone|steride|oxetine|opram|glutide|prost|limus)|adderall|lithium|xanax|ketoconazole (pills|tablets)|winlevi|epiduo|duac|yaz|iud
+    - \S{3,}(cycline|mycin|cillin|olone|asone|steride|oxetine|opram|glutide|prost|limus)|adderall|lithium|xanax|ketoconazole (pills|tablets)|winlevi|epiduo|duac|yaz|iud
     - lexapro|zoloft|prozac|wellbutrin|bupropion|effexor|lamictal|lamotrigine|seroquel|vyvanse|ritalin|concerta|valium|gabapentin|codeine|opioids
     - levothyroxine|synthroid|insulin|statin|statins|beta blocker|propranolol|methotrexate|humira|dupixent|olumiant|baricitinib|bactrim|keflex|accutan
     - depo|nexplanon|mirena|(contraceptive|hormonal|arm) implant|progesterone|estradiol|soolantra|rhofade|mirvaso|elidel|protopic|valtrex|acyclovir

@@ -36,9 +36,10 @@ answers:
   - question: How do I style bangs?
     phrasings: >-
       style bangs; style curtainbangs; bangs split; bangs will not stay; blowdry bangs; bangs
-      flat; bangs separate
+      flat; bangs separate; bangs nightmare; bangs will not behave; bangs look bad; make
+      curtainbangs swoop; bangs flip out; bangs flick
     text: >-
-      Style them first, while they're still wet. For straight bangs, blow-dry from above while
+      Style bangs first, while they're still wet. For straight bangs, blow-dry from above while
       brushing left and right, which cancels cowlicks. For curtain bangs, roll them back from your
       face on a round brush or Velcro roller, let them cool for 5 minutes, then part. Finish with
       a light mist of hairspray.
@@ -75,6 +76,7 @@ answers:
     phrasings: >-
       curly bangs; bangs with curly hair; bangs with glasses; bangs wavy hair
     text: >-
-      Yes to both. Curly bangs should be cut dry, curl by curl, and left long, since they can
-      spring up by 2 inches or more. With glasses, wear your frames to the appointment and ask for
-      wispy or curtain bangs that end just above them or sweep around them.
+      Bangs work with both curls and glasses. Curly bangs should be cut dry, curl by curl, and
+      left long, since they can spring up by 2 inches or more. With glasses, wear your frames to
+      the appointment and ask for wispy or curtain bangs that end just above them or sweep around
+      them.

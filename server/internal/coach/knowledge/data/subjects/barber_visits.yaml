@@ -5,7 +5,7 @@ answers:
       what to ask barber; how to ask for a haircut; barber never gets it right; explain haircut to
       barber; talk to my barber; first time at barber; show barber a photo; nervous at the barber;
       what to say at the barber; never know what to ask for haircut; barber terms; barber cuts too
-      short every time; describe haircut; barber appointment
+      short every time; describe haircut; barber appointment; explain a cut to my barber
     text: >-
       Bring two or three photos of people with your hair texture, including the side and back.
       Then say four things: the length to keep on top in inches, what happens on the sides
@@ -41,7 +41,8 @@ answers:
       haircut; barber ruined my hair; fix haircut too short; haircut uneven; took too much off;
       haircut way too short; stylist butchered my hair; regret haircut; haircut looks awful;
       haircut went wrong; layers too short; terrible haircut; fade too high; hide bad haircut; how
-      long till bad haircut grows back
+      long till bad haircut grows back; barber damage my hair; stylist damage my hair; look bad
+      with this haircut; new haircut does not suit me; barber gave me a bowl cut
     text: >-
       That's frustrating, and it's temporary: hair grows about half an inch a month, and most cuts
       look better within 2 weeks. Wash and style it yourself before judging. If it's uneven, call
@@ -51,7 +52,8 @@ answers:
   - question: Can I cut my own hair?
     phrasings: >-
       cut hair at home; diy haircut; trim my own hair; haircut myself with clippers; self haircut;
-      fade my own hair; give myself a haircut; buzz myself
+      fade my own hair; give myself a haircut; buzz myself; cut hair with kitchen scissors; cut my
+      hair at home scissors
     text: >-
       A buzz cut or a small trim is realistic; fades and layers are hard. Use clippers or proper
       hair shears on clean, dry hair with two mirrors. With clippers, start one guard longer than
@@ -60,7 +62,7 @@ answers:
 
   - question: How much should I pay and tip?
     phrasings: >-
-      haircut cost; how much to tip barber; barber cost; tipping stylist; cheap haircut
+      haircut cost; how much to tip barber; barber cost; cheap haircut
     text: >-
       In the US, a barber's cut is commonly $20 to $50 and a salon cut $45 to $120, with a tip of
       15 to 20%. To spend less, try a barber or beauty school, or book only a neck cleanup or bang
@@ -80,9 +82,9 @@ answers:
       wash hair before barber; prepare for haircut; product before haircut; dirty hair to the
       salon
     text: >-
-      Yes. Come with clean, dry hair in its natural texture, washed that day or the night before,
-      with no heavy product or hat dent. That lets your barber see how it grows and falls. For a
-      curly cut, wear it down, detangled and styled as you usually do.
+      Come to a haircut with clean, dry hair in its natural texture, washed that day or the night
+      before, with no heavy product or hat dent. That lets your barber see how it grows and falls.
+      For a curly cut, wear it down, detangled and styled as you usually do.
 
   - question: When should I get a haircut before an event?
     phrasings: >-
@@ -116,3 +118,13 @@ answers:
       Mid-ear is the standard length. Trim them to match the hair just above, and level them by
       looking straight ahead with a fingertip at the bottom of each, since ears are rarely even.
       With a beard, blend them in using one guard step at a time.
+
+  - question: Should I ask for scissors or clippers?
+    phrasings: >-
+      scissor cut or clippers; scissor cut; what is point cutting; what does texturizing mean;
+      razor cut
+    text: >-
+      Clippers give a crisp, even result under about an inch and need redoing sooner. Scissors
+      give a softer shape that grows out well, and keep more width at the sides. Many cuts use
+      clippers on the sides and scissors on top. "Texturizing" or "point cutting" means snipping
+      into the ends so they separate and move.

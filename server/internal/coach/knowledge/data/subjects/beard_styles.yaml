@@ -1,9 +1,10 @@
 answers:
   - question: Which beard suits my face shape?
     phrasings: >-
-      beard; beard for my face shape; beard style; what beard should i grow; beard shape suit me;
-      best beard for my face; beard styles for face shape; beard for long face; facial hair ideas;
-      full beard or short beard face shape; would a beard suit me
+      beard; beard for my face shape; beard style; beard shape suit me; best beard for my face;
+      beard styles for face shape; beard for long face; facial hair ideas; full beard or short
+      beard face shape; would a beard suit me; what beard suits me; best beard for me; beard that
+      suits my face
     matches: beard
     shapeNotes:
       oval: >-
@@ -35,8 +36,8 @@ answers:
 
   - question: Beard, stubble or clean-shaven?
     phrasings: >-
-      beard or cleanshaven; should i grow a beard; should i shave my beard; stubble or beard; do i
-      look better with a beard; cleanshaven suit; stubble or cleanshaven
+      beard or cleanshaven; should i grow a beard; grow a beard or not; should i shave my beard;
+      stubble or beard; do i look better with a beard; cleanshaven suit; stubble or cleanshaven
     styleId: heavy-stubble
     text: >-
       Go with what grows evenly. Stubble of 2 to 4 mm defines most jaws and forgives thin areas. A
@@ -56,7 +57,8 @@ answers:
   - question: How do I grow and trim a mustache?
     phrasings: >-
       mustache; trim mustache; mustache suit me; mustache over lip; mustache wax; thin mustache;
-      grow mustache
+      grow mustache; mustache gets in my mouth; mustache hairs in mouth; mustache length; shape
+      mustache; trim around lips
     styleId: chevron-mustache
     text: >-
       Grow everything for 4 to 6 weeks, then shave down to the mustache, which skips the awkward
@@ -78,7 +80,7 @@ answers:
       beard for chubby face; beard fix weak chin; beard no chin; beard shape jaw; beard slim face;
       beard hide jaw; stubble jawline; beard for pointy chin
     text: >-
-      Yes, it's the fastest way to change a jaw's outline. Keep the cheeks short, around 4 to 6
+      A beard is the fastest way to change a jaw's outline. Keep the cheeks short, around 4 to 6
       mm, and leave more length at the chin, 10 to 20 mm, squared at the bottom so it looks fuller
       and projects forward. Set the neckline about two fingers above your Adam's apple. Shaving
       right up to the jawbone exposes the area under the chin instead of shading it.
@@ -108,9 +110,40 @@ answers:
     phrasings: >-
       trim beard; beard guard length; how often trim beard; beard upkeep; fade beard; shape beard
       at home; beard length; beard trimmer; keep beard neat; tidy beard; beard shaping; how long
-      should my beard be; first beard trim; blend beard into sideburns; messed up trimming beard
+      should my beard be; first beard trim; blend beard into sideburns; messed up trimming beard;
+      shave neck myself or barber; barber beard trim; beard looks messy; beard looks untidy
     text: >-
-      Trim it clean, dry and combed. Start with a long guard, such as a #4 (13 mm), all over, then
-      go one or two steps shorter on the cheeks and sideburns and leave the chin longest. Finish
-      with the neckline, cheek line and the hair over your lip. Short beards need this once a
-      week, longer ones every 2 to 4 weeks.
+      Trim your beard clean, dry and combed. Start with a long guard, such as a #4 (13 mm), all
+      over, then go one or two steps shorter on the cheeks and sideburns and leave the chin
+      longest. Finish with the neckline, cheek line and the hair over your lip. Short beards need
+      this once a week, longer ones every 2 to 4 weeks.
+
+  - question: What if my mustache won't connect to my beard?
+    phrasings: >-
+      mustache not connect to beard; connectors beard; goatee not connect; mustache patchy; gap in
+      middle of mustache
+    text: >-
+      That gap is very common, and it often narrows through your twenties. Let the ends of the
+      mustache grow longer so they bridge it, or pick a style that's meant to be disconnected,
+      such as a Van Dyke, a Balbo or a mustache with stubble. Clean edges make it look
+      intentional.
+
+  - question: Which beard goes with a bald head or glasses?
+    phrasings: >-
+      beard with bald head; beard with shaved head; beard with buzz cut; beard with long hair;
+      beard with fade; blend beard and haircut
+    text: >-
+      With a shaved head or buzz cut, a short beard or heavy stubble gives the face a frame; fade
+      the sideburns to nothing at mid-ear. With a fade, ask your barber to blend it into the
+      beard. With long hair or bold glasses, keep the beard shorter and neat so only one feature
+      leads.
+
+  - question: Would a chinstrap, soul patch or mutton chops work?
+    phrasings: >-
+      chinstrap beard; soul patch; mutton chops; handlebar mustache; beard without mustache;
+      horseshoe mustache; pencil mustache
+    text: >-
+      Narrow, sculpted styles need dense growth and a shave every day or two to look deliberate. A
+      chinstrap outlines the jaw, so it suits one you want to emphasize, and looks most current
+      with some stubble above it. Mutton chops add width, and a soul patch adds a little length.
+      Try one as you trim down a fuller beard.

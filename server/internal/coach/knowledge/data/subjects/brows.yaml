@@ -1,7 +1,8 @@
 answers:
   - question: Which brow shape suits my face?
     phrasings: >-
-      brow; brow shape face shape; eyebrows for my face; brows suit me; arched or straight brows
+      brow; brow shape face shape; eyebrows for my face; brows suit me; arched or straight brows;
+      what eyebrow shape should i go for; brow shape
     shapeNotes:
       oval: >-
         On an oval, a soft, gently angled arch keeps the balance.
@@ -25,7 +26,7 @@ answers:
     phrasings: >-
       pluck brows; unibrow; groom brows; men eyebrows; bushy brows; trim brows; threading or
       waxing brows; shape brows at home; clean up brows; eyebrows meet in the middle; messy
-      eyebrows; do my eyebrows; thick brows tidy; shave between brows; how often pluck brows
+      eyebrows; thick brows tidy; shave between brows; how often pluck brows
     text: >-
       After a shower, tweeze between the brows, keeping the gap about as wide as the bridge of
       your nose. Brush them up and snip only the tips that stand above the line, then pluck
@@ -36,7 +37,8 @@ answers:
     phrasings: >-
       thin brows; fill brows; overplucked brows; grow brows; thick brows; brow pencil; patchy
       brows; castor oil brows; brow gel; overplucked never grew back; barely any eyebrows; light
-      eyebrows; brow tails missing; gap in eyebrow; do my brows with pencil
+      eyebrows; brow tails missing; gap in eyebrow; do my brows with pencil; brow color; brows
+      darker or lighter than hair; brow pencil shade
     text: >-
       Draw short, hair-like strokes with a fine pencil close to your brow color, keeping the inner
       end lightest, then brush through and set with tinted gel. To regrow them, put the tweezers

@@ -27,19 +27,19 @@ answers:
       moisturizer oily skin; skip moisturizer; moisturizer acne; moisturizer makes me greasy; non
       comedogenic
     text: >-
-      Yes, usually. Oil isn't water, so oily skin can still be dehydrated, and acne treatments are
-      much easier to tolerate with a moisturizer. Choose a lightweight, oil-free gel labeled
-      non-comedogenic, which means it's made not to clog pores. In the morning, a moisturizing
-      sunscreen can do both jobs.
+      Oily skin usually still needs moisturizer. Oil isn't water, so it can still be dehydrated,
+      and acne treatments are much easier to tolerate with a moisturizer. Choose a lightweight,
+      oil-free gel labeled non-comedogenic, which means it's made not to clog pores. In the
+      morning, a moisturizing sunscreen can do both jobs.
 
   - question: Do I need toner or serum?
     phrasings: >-
       toner; serum; what does toner do; witch hazel; essence; which serum; rose water
     text: >-
-      Neither is essential. A toner adds a little hydration or mild exfoliation; skip those based
-      on alcohol or witch hazel if they leave you tight. A serum is worth it for one specific
-      goal: vitamin C for dullness, niacinamide for oil, retinol for lines, or hyaluronic acid for
-      dryness.
+      Neither toner nor serum is essential. A toner adds a little hydration or mild exfoliation;
+      skip those based on alcohol or witch hazel if they leave you tight. A serum is worth it for
+      one specific goal: vitamin C for dullness, niacinamide for oil, retinol for lines, or
+      hyaluronic acid for dryness.
 
   - question: How often should I exfoliate?
     phrasings: >-
@@ -68,16 +68,16 @@ answers:
     phrasings: >-
       vaseline; vaseline on face; vaseline clog pores; slugging acne
     text: >-
-      For dry skin, yes. A pea of petroleum jelly over your night moisturizer seals in water, and
-      it doesn't clog pores by itself. Skip it if you're oily or breaking out, and on nights with
-      retinol or acids, since it can make them more irritating.
+      Slugging suits dry skin. A pea of petroleum jelly over your night moisturizer seals in
+      water, and it doesn't clog pores by itself. Skip it if you're oily or breaking out, and on
+      nights with retinol or acids, since it can make them more irritating.
 
   - question: Are face masks worth it?
     phrasings: >-
       face mask; clay mask; sheet mask; charcoal mask; peel off mask; steam face; facial;
       hydrafacial; how often face mask
     text: >-
-      They're a pleasant extra with short-lived results. A clay mask once a week for 10 minutes
+      Masks are a pleasant extra with short-lived results. A clay mask once a week for 10 minutes
       absorbs oil, and a sheet mask plumps dry skin for a day. Peel-off masks and long steaming
       tend to irritate. A professional facial can clear clogs, but your daily routine does far
       more.
@@ -90,3 +90,14 @@ answers:
       Coconut oil, olive oil and tallow are heavy and can clog pores, so keep them off a face that
       breaks out. Squalane, jojoba and rosehip are lighter. Oils seal in moisture rather than add
       it, so press 2 or 3 drops over your moisturizer at night.
+
+  - question: Do men need different skincare?
+    phrasings: >-
+      men skincare different; use girlfriends skincare; products for men; skincare after shaving;
+      women products on men; exfoliate and shave same day; retinol and shaving; exfoliate before
+      or after shaving; skincare and shaving order
+    text: >-
+      Skin needs the same three things whoever it belongs to: cleanser, moisturizer and sunscreen.
+      "For men" mostly means scent and packaging, so choose by skin type. If you shave, do it
+      after cleansing, follow with an alcohol-free moisturizer, and keep acids and retinol for
+      another time of day.

@@ -10,8 +10,8 @@ answers:
 
   - question: Thank you
     phrasings: >-
-      thanks; thanks that helps; appreciate it; cheers; awesome thanks; perfect; got it; okay
-      cool; makes sense; okay; nice; great
+      thanks; thanks that helps; appreciate it; cheers; awesome thanks; perfect; okay cool; makes
+      sense; okay; nice; great
     text: >-
       You're welcome! Pick one small thing and try it this week; adding it as a habit in Plan
       makes it easier to keep. I'm here when the next question comes up.
@@ -34,7 +34,7 @@ answers:
 
   - question: Are you a real person?
     phrasings: >-
-      are you a bot; are you ai; who are you; are you human; are you chatgpt; what is your name;
+      are you a bot; identity; are you ai; are you human; are you chatgpt; what is your name;
       robot
     text: >-
       I'm Ovalo's automated coach, not a person. I answer from a library of grooming and style

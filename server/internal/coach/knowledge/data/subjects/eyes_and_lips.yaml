@@ -14,10 +14,10 @@ answers:
       hooded eyes; eyeliner hooded eyes; monolid; eyeshadow hooded eyes; eyeliner disappears;
       downturned eyes makeup; droopy eyes makeup
     text: >-
-      Apply it with your eyes open, looking straight ahead. Blend matte shadow slightly above your
-      natural crease so it stays visible. Keep liner thin or tightline the upper lashes, and draw
-      the wing straight over the fold, the "bat wing." Primer and waterproof formulas stop
-      transfer, and curled lashes open the eye.
+      On hooded eyes or monolids, apply makeup with your eyes open, looking straight ahead. Blend
+      matte shadow slightly above your natural crease so it stays visible. Keep liner thin or
+      tightline the upper lashes, and draw the wing straight over the fold, the "bat wing." Primer
+      and waterproof formulas stop transfer, and curled lashes open the eye.
 
   - question: How do I make my eyes look bigger?
     phrasings: >-
@@ -40,7 +40,7 @@ answers:
   - question: How do I stop mascara from smudging?
     phrasings: >-
       mascara; mascara smudge; eyeliner smudge; mascara clumps; lashes will not hold curl; curl
-      lashes; straight lashes
+      lashes; straight lashes; oily eyelids; eye makeup transfers
     text: >-
       Switch to a tubing mascara, which resists oil and slides off with warm water, and dust a
       little powder under your eyes. Curl before mascara, for 10 seconds; waterproof formulas hold

@@ -53,7 +53,7 @@ answers:
   - question: What does confidence or borderline mean?
     phrasings: >-
       confidence; borderline; between two face shapes; second shape; confidence percent; low
-      confidence; two face shapes which one; 62 percent
+      confidence; two face shapes which one; how certain is my result
     scanDetail: shape
     text: >-
       Confidence is the chance that a retake would give the same shape; it isn't a grade. Below
@@ -63,7 +63,9 @@ answers:
   - question: Why did I get a different face shape?
     phrasings: >-
       face shape different each scan; face shape wrong; face shape changed on rescan; another app
-      different face shape; disagree with face shape; says face shape but i think
+      different face shape; disagree with face shape; says face shape but i think; smiling change
+      face shape result; got face shape last time face shape now; hair affect face shape result;
+      two scans two face shapes; says face shape but always thought face shape
     scanDetail: shape
     text: >-
       Many faces sit between two shapes, so a small change in camera distance, head angle, smile

@@ -5,7 +5,8 @@ answers:
       fade; fade for my face shape; should i get a fade; skin fade suit; thinking of getting a
       fade; taper suit my face shape; low taper fade; mid fade face shape; high fade suit me; low
       fade suit me; what to ask for fade; fade with curly hair; fade makes my head look long; fade
-      head looks like an egg; fade looks bad on me
+      head looks like an egg; fade looks bad on me; fade with blond hair; fade light hair; fade
+      thin hair
     shapeNotes:
       oval: >-
         An oval can wear a fade at any height.
@@ -49,7 +50,8 @@ answers:
 
   - question: Should I get a low, mid or high fade?
     phrasings: >-
-      low fade vs mid fade; low or high fade; types of fade; drop fade; burst fade; which fade
+      low fade vs mid fade; low or high fade; types of fade; drop fade; burst fade; mid taper or
+      low taper; low or mid taper; high taper
     shapeNotes:
       round: >-
         A mid or high fade works well on a round face.

@@ -3,7 +3,7 @@ answers:
     phrasings: >-
       glasses; glasses for my face shape; what frames should i get; glasses suit me; new glasses;
       choose glasses; glasses shape; regular glasses; normal glasses; reading glasses shape;
-      prescription glasses shape
+      prescription glasses shape; best glasses for me; glasses that suit my face
     matches: glasses
     shapeNotes:
       oval: >-
@@ -62,9 +62,10 @@ answers:
   - question: How should glasses fit?
     phrasings: >-
       glasses size; numbers on glasses; glasses too big; glasses fit; 52 18 140; measure for
-      glasses; buy glasses online; pupillary distance; should glasses cover eyebrows; glasses too
-      wide; eyebrows above glasses; glasses width; frame too narrow; lens width; bridge size;
-      glasses too small for my face; glasses measurements; where should glasses sit
+      glasses; buy glasses online; pupillary distance; glasses too wide; glasses width; frame too
+      narrow; lens width; bridge size; glasses too small for my face; glasses measurements; where
+      should glasses sit; frames wider than my face; how wide glasses; should glasses be wider
+      than face
     text: >-
       The three numbers inside the arm, such as 52-18-140, are lens width, bridge width and arm
       (temple) length in millimeters. Start from a pair that fits and stay within 2 mm. The frame
@@ -85,7 +86,8 @@ answers:
     phrasings: >-
       glasses color; black or tortoise frames; gold or silver glasses; clear frames; glasses color
       skin tone; metal or plastic frames; thick or thin frames; glasses for pale skin; glasses for
-      dark skin; glasses with gray hair; glasses blond hair; wire or acetate; what color frames
+      dark skin; glasses with gray hair; glasses blond hair; wire or acetate; what color frames;
+      tortoise or black; tortoise
     text: >-
       Warm undertones suit tortoiseshell, honey, olive and gold; cool undertones suit black, gray,
       navy and silver. Dark, thick acetate makes a statement and suits strong contrast between
@@ -106,7 +108,8 @@ answers:
   - question: Which glasses suit my nose and eyes?
     phrasings: >-
       glasses for big nose; glasses for long nose; glasses close set eyes; glasses wide set eyes;
-      glasses for small face; glasses for wide face; glasses for big head; glasses big forehead
+      glasses for small face; glasses for wide face; glasses for big head; glasses big forehead;
+      sunglasses for big head; sunglasses small face; sunglasses big nose
     text: >-
       A low, dark bridge shortens a nose, and a high or keyhole bridge lengthens it. A clear
       bridge opens up close-set eyes, and a bold one draws wide-set eyes together. For a small
@@ -136,10 +139,10 @@ answers:
       glasses or contacts; contacts; do i look better without glasses; colored contacts; glasses
       with a beard
     text: >-
-      Both can look great. Glasses add structure and work like an accessory, while contacts leave
-      your features open and are easier for sports. With a full beard or bangs, lighter frames
-      keep things uncluttered. Get any contacts, including colored ones, fitted by an optometrist,
-      and take them out to sleep.
+      Glasses and contacts can both look great. Glasses add structure and work like an accessory,
+      while contacts leave your features open and are easier for sports. With a full beard or
+      bangs, lighter frames keep things uncluttered. Get any contacts, including colored ones,
+      fitted by an optometrist, and take them out to sleep.
 
   - question: How do I clean glasses and stop fogging?
     phrasings: >-
@@ -152,9 +155,41 @@ answers:
   - question: How do I get used to how I look in glasses?
     phrasings: >-
       look nerdy in glasses; hate how i look in glasses; first pair of glasses; glasses make me
-      look older; glasses look weird on me; glasses trendy
+      look older; glasses trendy
     text: >-
       New frames always look loud to you for the first 2 weeks, and other people adjust in
       seconds. If they still feel wrong, it's usually the size: they should match your face's
       width and follow your brow line. Thin metal, clear or tortoiseshell frames are the easiest
       to wear, and a slight upsweep lifts the face.
+
+  - question: Should my eyebrows show above my glasses?
+    phrasings: >-
+      eyebrows above glasses; should glasses cover eyebrows; frames hide my brows; sunglasses
+      cover eyebrows; glasses brow line
+    text: >-
+      With regular glasses, the top of the frame should sit at or just below your brows and follow
+      their line, so at least half of each brow shows. Brows seen through the lenses usually mean
+      the frame is too big or sits too high. Sunglasses are the exception, and can cover them.
+
+  - question: Do wayfarers or aviators suit me better?
+    phrasings: >-
+      wayfarer or aviator; ray ban; classic sunglasses which
+    shapeNotes:
+      round: >-
+        Wayfarers are the better fit for a round face.
+      diamond: >-
+        Wayfarers are the better fit for a diamond face.
+      square: >-
+        Aviators are the better fit for a square face.
+      heart: >-
+        Aviators are the better fit for a heart face.
+      triangle: >-
+        Aviators are the better fit for a triangle face.
+      oval: >-
+        Both work on an oval face.
+      oblong: >-
+        Both work on an oblong face.
+    text: >-
+      Wayfarers are angular and top-heavy, so they add structure to soft outlines. Aviators are
+      curved and hang lower, so they soften a strong jaw and add width near a narrow chin. Check
+      that either pair clears your cheeks when you smile.

@@ -33,7 +33,7 @@ answers:
   - question: How do I keep color from fading or going brassy?
     phrasings: >-
       brassy hair; purple shampoo; dye fading; hair turned orange; dye last longer; blond yellow;
-      hair toner
+      hair toner; orange bleached hair; yellow bleached hair; tone hair
     text: >-
       Wait 48 hours to wash after coloring, then use a color-safe shampoo and cool water, 2 to 3
       times a week. Purple shampoo cancels yellow and blue shampoo cancels orange: use it once a

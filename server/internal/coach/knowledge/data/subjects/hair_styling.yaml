@@ -3,10 +3,10 @@ answers:
   - question: Which styling product should I use?
     phrasings: >-
       hair product; clay vs pomade; wax or gel; pomade; clay; gel; wax; matte hair product; paste;
-      hair product not greasy; style my hair; styling cream; what to put in my hair; hair product
-      for natural look; product for thick hair; product for straight hair; hold without shine;
-      water based or oil based pomade; product for short hair; what product to style; best product
-      thick hair; product asian hair; product fine hair men; wax every day bad
+      hair product not greasy; style my hair; styling cream; hair product for natural look;
+      product for thick hair; product for straight hair; hold without shine; water based or oil
+      based pomade; product for short hair; what product to style; best product thick hair;
+      product asian hair; product fine hair men; wax every day bad
     text: >-
       Choose by finish. Clay or paste gives matte texture and suits short or fine hair. Pomade
       gives shine for side parts and slick backs. Cream gives soft control on longer or wavy hair,
@@ -26,7 +26,8 @@ answers:
     phrasings: >-
       hair will not hold; hair falls flat during the day; hairspray; hair not stay in place; hold
       all day; hat hair; helmet hair; wind messes my hair; hair goes flat by lunch; hairstyle
-      collapses; hair loses shape after an hour; stronger hold; hair flops
+      collapses; hair loses shape after an hour; stronger hold; hair flops; hair never holds a
+      style; style does not hold
     text: >-
       Set the shape with heat, and use product only to keep it. Put mousse or salt spray on damp
       hair, blow-dry into shape and finish with cool air. Add a little clay, then hairspray from
@@ -35,7 +36,8 @@ answers:
 
   - question: How do I use sea salt spray or texture powder?
     phrasings: >-
-      saltspray; texture powder; saltspray damage; styling powder; mousse; hair powder
+      saltspray; texture powder; saltspray damage; styling powder; mousse; hair powder; hair looks
+      better dirty; hair too soft after washing; clean hair too slippery
     text: >-
       Mist 4 to 6 sprays of salt spray on damp hair, scrunch, and air-dry or blow-dry for a
       gritty, wavy finish. Tap texture powder onto dry roots and rub it in for instant lift.
@@ -44,7 +46,8 @@ answers:
 
   - question: How do I blow-dry my hair?
     phrasings: >-
-      blowdry; blowdry damage; airdry or blowdry; blowdry at home; round brush; dry my hair
+      blowdry; blowdry damage; airdry or blowdry; blowdry at home; round brush; make hair dry
+      faster; hair takes forever to dry
     text: >-
       Blot with a towel, add heat protectant, and rough-dry to about 80% on medium heat, 6 inches
       away. Then brush in sections, pointing the nozzle from roots to ends for smoothness, or
@@ -54,7 +57,7 @@ answers:
   - question: How do I use heat without damage?
     phrasings: >-
       heat protectant; straighten hair; straighten damage; curling iron temperature; straighten
-      every day; hot tools
+      every day; hot tools; protect hair when curling; curling wand damage
     text: >-
       Use heat protectant every time, and irons only on fully dry hair. Stay near 300°F (150°C)
       for fine or bleached hair, 350°F for medium, and under 400°F for coarse. One slow pass does
@@ -73,7 +76,8 @@ answers:
     phrasings: >-
       style short hair; style crew cut; style crop; style middlepart; style curtains; hair never
       looks like when barber did it; recreate barber style at home; style hair men morning; style
-      pixie; style wolfcut; style bob; style mullet
+      pixie; style wolfcut; style bob; style mullet; middlepart goes flat; keep middlepart in
+      place; curtains fall flat
     text: >-
       Start from damp hair, since that's what your barber does. Add a little salt spray or mousse,
       then blow-dry in the direction you want, lifting at the roots with your fingers, and finish

@@ -3,8 +3,8 @@ answers:
   - question: What is my hair type?
     phrasings: >-
       hair type; is my hair wavy or curly; hair texture; what does 2b mean; curl pattern; fine or
-      thick hair how to tell; what kind of hair do i have; do i have curly hair; figure out hair
-      type; straight or wavy; hair density
+      thick hair how to tell; figure out hair type; straight or wavy; hair density; is my hair
+      wavy or frizzy; secretly wavy hair
     text: >-
       Wash your hair and let it air-dry with no product. Type 1 dries straight, type 2 forms
       S-shaped waves, type 3 forms ringlets, and type 4 forms tight coils or zigzags; the letters
@@ -16,7 +16,7 @@ answers:
       curly hair routine; curly hair; curly hair products; define curls; curly girl method; curly
       hair upkeep; curls dry; style curly hair; just found out my hair is curly; curls lose shape;
       curls not defined; curl cream or gel; brush curly hair; curls stringy; curls crunchy; men
-      curly hair routine
+      curly hair routine; gel cast crispy; curls crunchy gel; scrunch out the crunch
     text: >-
       Wash once or twice a week with a gentle shampoo, and detangle only when it's wet and full of
       conditioner. On soaking hair, rake in leave-in conditioner, then scrunch in curl cream or
@@ -26,7 +26,7 @@ answers:
   - question: How do I bring out my waves?
     phrasings: >-
       wavy hair routine; wavy hair; wavy hair products; waves fall flat; enhance waves; style wavy
-      hair
+      hair; waves only underneath; top layer straight waves
     text: >-
       Waves are easily weighed down, so keep products light. Condition only the ends, then scrunch
       mousse or a light gel into wet hair. Blot with a T-shirt and air-dry or diffuse on low, with
@@ -37,7 +37,8 @@ answers:
     phrasings: >-
       coily hair routine; coily hair; moisturize coily hair; coily hair dry; shrinkage; loc
       method; coily hair breakage; coily products; coily hair snapping; wash day; detangle coily
-      hair; grow coily hair; afro care; transitioning to natural
+      hair; grow coily hair; afro care; transitioning to natural; keep afro moisturized; afro dry;
+      moisturize afro; moisturize twists
     text: >-
       Moisture and gentle handling come first. Wash every 7 to 10 days and deep condition for 20
       minutes. Detangle in sections, from the ends up, with conditioner in. On damp hair, layer
@@ -46,9 +47,9 @@ answers:
 
   - question: How do I stop frizz?
     phrasings: >-
-      frizz; frizzy hair; frizz humidity; curly hair frizz; smooth hair; static hair; baby hairs;
-      hair frizzy after washing; hair puffs up when it rains; hair gets huge in humidity; hair
-      fuzzy; frizz after brushing; frizz after blowdry; wavy hair frizz
+      frizz; frizzy hair; frizz humidity; curly hair frizz; smooth hair; hair frizzy after
+      washing; hair puffs up when it rains; hair gets huge in humidity; hair fuzzy; frizz after
+      brushing; frizz after blowdry; wavy hair frizz
     text: >-
       Frizz is dry hair drawing moisture from the air. Condition every wash, blot with a
       microfiber towel or T-shirt instead of rubbing, and apply leave-in conditioner while it's
@@ -60,7 +61,7 @@ answers:
       flat hair; volume; fine hair volume; thin hair look thicker; hair lies flat; fine hair;
       straight hair no volume; root lift; thin hair; fine hair flat; fine hair look thicker; hair
       sticks to my head; no body in my hair; more volume on top; volume at the crown; make hair
-      thicker; volume roots; product for fine hair; volume without blowdry
+      thicker; volume roots; product for fine hair; volume without blowdry; get more volume
     text: >-
       Use a light shampoo and keep conditioner off the roots. Put mousse or root spray on damp
       hair, blow-dry upside down or against the way it falls, and finish with cool air. Texture
@@ -129,8 +130,8 @@ answers:
 
   - question: What works for very straight hair?
     phrasings: >-
-      straight hair; haircut for straight hair; style straight hair; pin straight hair; straight
-      hair products; straight hair boring
+      straight hair; poker straight; haircut for straight hair; style straight hair; pin straight
+      hair; straight hair products; straight hair boring
     text: >-
       Straight hair shows every line of a cut, so the shape matters most. Short, it suits a side
       part, a textured crop or a two-block, point-cut so it doesn't look heavy. Longer, it suits a

@@ -23,10 +23,9 @@ answers:
 
   - question: How do I get rid of dandruff?
     phrasings: >-
-      dandruff; dandruff shampoo; itchy scalp; dry scalp; scalp flaky; dandruff vs dry scalp;
-      flakes on my shoulders; flakes on my shirt; snow on my shoulders; head itches; white bits in
-      hair; scalp peeling; head and shoulders; nizoral; ketoconazole; flaky head; flakes hair;
-      snow on shirt from head
+      dandruff; dandruff shampoo; itchy scalp; scalp flaky; flakes on my shoulders; flakes on my
+      shirt; snow on my shoulders; head itches; scalp peeling; head and shoulders; nizoral;
+      ketoconazole; flaky head; flakes hair; snow on shirt from head; which shampoo for dandruff
     text: >-
       Use an anti-dandruff shampoo with ketoconazole, zinc pyrithione or selenium sulfide 2 to 3
       times a week, and leave it on your scalp for 5 minutes before rinsing. Once it clears,
@@ -38,8 +37,8 @@ answers:
       conditioner; do i need conditioner; conditioner short hair; shampoo or conditioner first; 2
       in 1; how often conditioner; conditioner on scalp
     text: >-
-      Use it after every shampoo if your hair is longer than an inch or two. Squeeze out the
-      water, spread a coin-sized amount from the mid-lengths to the ends, wait 2 minutes and
+      Use conditioner after every shampoo if your hair is longer than an inch or two. Squeeze out
+      the water, spread a coin-sized amount from the mid-lengths to the ends, wait 2 minutes and
       rinse. Keep it off the roots if your hair is fine or oily. A 2-in-1 is fine for very short
       hair.
 
@@ -58,9 +57,10 @@ answers:
       dryshampoo; dryshampoo bad; dryshampoo white residue; how often dryshampoo; dryshampoo
       damage; dryshampoo every day
     text: >-
-      Spray it at the roots from about 8 inches away, wait 2 minutes, then massage and brush it
-      through. It works best applied the night before. It absorbs oil but doesn't clean, so wash
-      after two days of it. Tinted versions avoid a gray cast on dark hair.
+      Spray dry shampoo at the roots from about 8 inches away, wait 2 minutes, then massage and
+      brush it through. It works best applied the night before. It does no harm in moderation, but
+      it doesn't clean, so wash after two days of it. Tinted versions avoid a gray cast on dark
+      hair.
 
   - question: Do I need a leave-in or hair mask?
     phrasings: >-
@@ -75,7 +75,7 @@ answers:
     phrasings: >-
       buildup; clarifying shampoo; hard water hair; hair feels waxy; chlorine hair; swimming hair;
       wash out pomade; scalp scrub; swimming damage hair; pool hair; ocean hair; hair feels
-      coated; sticky hair after washing
+      coated; sticky hair after washing; wash out wax before bed; sleep with product in hair
     text: >-
       Use a clarifying shampoo every 2 to 4 weeks, lathering twice, and follow with conditioner.
       For hard water or chlorine, choose a chelating shampoo with EDTA. Before swimming, soak your
@@ -85,19 +85,19 @@ answers:
   - question: Is it better to skip shampoo?
     phrasings: >-
       no poo; water only hair washing; stop using shampoo; co wash; shampoo bad for hair; cold
-      water rinse hair; wash hair with only conditioner; conditioner instead of shampoo
+      water rinse hair; wash hair with only conditioner; conditioner instead of shampoo; cowash
     text: >-
-      For most scalps, no. Water alone leaves oil and product behind, which can bring itching and
-      flakes. Dry curls and coils may do well washing with conditioner between shampoos.
-      Otherwise, use a gentle shampoo with lukewarm water. A cold rinse is harmless but does very
-      little.
+      Most scalps do better with shampoo. Water alone leaves oil and product behind, which can
+      bring itching and flakes. Dry curls and coils may do well washing with conditioner between
+      shampoos. Otherwise, use a gentle shampoo with lukewarm water. A cold rinse is harmless but
+      does very little.
 
   - question: How do I fix dry, damaged hair?
     phrasings: >-
       damaged hair; dry hair; hair like straw; breakage; brittle hair; bleach damage; heat damage;
       olaplex; shiny hair; dull hair; hair breaking; soft hair; bleached hair damaged; hair fried
-      from bleach; hair feels rough; hair snapping; gummy hair; crunchy ends; repair hair; dry
-      ends; hair mask for damage; bleach straw; moisturize hair
+      from bleach; hair feels rough; hair snapping; crunchy ends; repair hair; dry ends; hair mask
+      for damage; bleach straw; moisturize hair
     text: >-
       Damage can be smoothed but not undone, so protect what's there while new hair grows. Use a
       deep conditioning mask weekly and a leave-in after each wash, and try a bond-repair
@@ -115,9 +115,29 @@ answers:
 
   - question: How should I brush and detangle?
     phrasings: >-
-      tangled hair; detangle; knots in hair; which hair brush; brush wet hair; comb; matted hair
+      tangled hair; detangle; knots in hair; which hair brush; brush wet hair; comb; matted hair;
+      tie hair up wet; wet hair breakage; towel dry hair
     text: >-
       Start at the ends and work up in small sections, holding the hair above the knot. Use a
-      wide-tooth comb or flexible brush with conditioner or detangling spray. Straight hair is
-      best brushed when nearly dry, and curls only when wet. A loose braid at night prevents most
-      tangles.
+      wide-tooth comb or flexible brush with conditioner or detangling spray. Wet hair breaks
+      easily, so blot it and let it mostly dry before tying it up. Straight hair is best brushed
+      when nearly dry, and curls only when wet. A loose braid at night prevents most tangles.
+
+  - question: Why is my hair static or flyaway?
+    phrasings: >-
+      static hair; baby hairs; hair static winter; little hairs sticking up
+    text: >-
+      Static comes from dry air and friction, and short flyaways are mostly new growth or
+      breakage. Use conditioner and a leave-in, and swap a plastic brush for wood or boar bristle.
+      To flatten them, mist hairspray on a clean toothbrush and smooth it over, or use a wax
+      stick.
+
+  - question: Is it dandruff or a dry scalp?
+    phrasings: >-
+      dandruff or dry scalp; dry scalp; tight scalp; oil my scalp; flakes or product buildup;
+      scalp care
+    text: >-
+      Dandruff flakes are larger, oily and white or yellowish, on an itchy scalp, and they respond
+      to a ketoconazole or zinc pyrithione shampoo. Dry-scalp flakes are tiny and white, with
+      tightness, often in winter; wash less often with a gentle shampoo and cooler water. Flakes
+      that appear only after styling are product.

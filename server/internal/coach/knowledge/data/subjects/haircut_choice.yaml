@@ -8,9 +8,14 @@ answers:
       haircut for my face shape; haircut to balance face shape; want to change my hair; bored of
       my haircut; need a new look hair; trendy haircut; short haircut for my face shape; long
       haircut for my face shape; what cut for face shape; medium length haircut face shape; face
-      shape want something short; face shape ideas; what suits my face shape; haircut to soften
-      jaw; haircut for sharper jawline; haircut for pointy chin; haircut for wide cheekbones;
-      haircut for weak chin; make face look shorter haircut
+      shape want something short; what suits my face shape; haircut to soften jaw; haircut for
+      sharper jawline; haircut for pointy chin; haircut for wide cheekbones; haircut for weak
+      chin; make face look shorter haircut; what haircut should i get at 15; haircut for teen boy;
+      haircut for teen girl; haircut for school; haircut over 50; haircut for older man; which
+      haircut suits my face; hate my hair; what to do with my hair; bigger change haircut;
+      dramatic new haircut; face shape men straight hair ideas; face shape women wavy hair ideas;
+      what haircut suits me; what hairstyle would look good on me; hair suit me; best haircut for
+      me; haircut that suits my face; new haircut; hair help; hair tips
     matches: hair
     shapeNotes:
       oval: >-
@@ -35,9 +40,9 @@ answers:
         For a triangle face, build volume at the crown and temples, keep the sides full, and end
         the length above or well below the jaw.
     text: >-
-      A good cut adds width where a face is narrow and keeps it close where it is wide. Tell me
-      your texture and preferred length for a closer pick, or open Matches for the exact words to
-      use.
+      A good cut adds width where a face is narrow and keeps it close where it is wide. Name a
+      hair texture or length to narrow this list, or open Matches for your full ranking and what
+      to ask for.
 
   - question: Which haircuts should I avoid?
     phrasings: >-
@@ -158,3 +163,35 @@ answers:
       with weight or stacked layers left at the crown. For a larger or wider head, keep the sides
       close and the top moderate. For a smaller one, go for texture and volume. A #4 guard or
       longer hides most bumps.
+
+  - question: Should I wear my hair up or down off my forehead?
+    phrasings: >-
+      hair up or fringe men; show forehead or cover; hair forward or back; quiff or fringe; pushed
+      back or down
+    shapeNotes:
+      round: >-
+        Hair up and off the forehead suits a round face well.
+      square: >-
+        Hair up and off the forehead suits a square face well.
+      oval: >-
+        Hair up and off the forehead suits an oval face well.
+      oblong: >-
+        Hair worn forward, as a fringe, balances an oblong face best.
+      heart: >-
+        Hair worn forward, as a fringe, balances a heart face best.
+      diamond: >-
+        Hair worn forward, as a fringe, balances a diamond face best.
+      triangle: >-
+        On a triangle face, either works if it's full at the temples.
+    text: >-
+      Height lengthens a face and a fringe shortens it. With about 3 inches on top you can wear it
+      both ways, so photograph each and compare.
+
+  - question: Can I copy a celebrity's haircut?
+    phrasings: >-
+      celebrity haircut; haircut from pinterest; haircut like actor; inspo photo; celebrities with
+      my face shape; who do i look like
+    text: >-
+      I can't match you to a celebrity, but a reference photo works well when that person shares
+      your hair texture, density and hairline, which matter even more than face shape. Bring front
+      and side views, say what you like about it, and ask how much daily styling it takes.

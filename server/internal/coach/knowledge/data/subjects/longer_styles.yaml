@@ -11,17 +11,19 @@ answers:
 
   - question: Would a wolf cut suit me?
     phrasings: >-
-      wolfcut; wolfcut face shape; shag; wolfcut straight hair; ask for wolfcut
+      wolfcut; wolfcut face shape; shag; wolfcut straight hair; ask for wolfcut; wolfcut vs
+      mullet; wolfcut vs shag
     styleId: layered-shag
     text: >-
       A wolf cut is a shag with short, choppy layers at the crown, wispy ends and usually curtain
-      bangs. It falls into place on wavy or thick hair. Straight hair needs salt spray and a quick
-      blow-dry, and fine hair does better with fewer layers. Reshape it every 8 to 10 weeks.
+      bangs; it keeps more length at the sides than a mullet. It falls into place on wavy or thick
+      hair. Straight hair needs salt spray and a quick blow-dry, and fine hair does better with
+      fewer layers. Reshape it every 8 to 10 weeks.
 
   - question: Should I get layers?
     phrasings: >-
       layers; layers face shape; face framing layers; layers or blunt; butterfly cut; where should
-      layers start
+      layers start; layers make hair look thinner; layers fine hair; layers thick hair
     styleId: long-layers
     text: >-
       Layers remove weight and add movement, so they help thick, wavy and curly hair most. Fine
@@ -71,12 +73,13 @@ answers:
       growout pixie; grow long hair men; growout fade; how long from buzz to long hair; buzz to
       middlepart; how long growout buzz; growing hair looks bad; in between length; how long to
       grow a flow; growout undercut; should i trim while growing out; growout mullet; growout
-      layers; growout bob
+      layers; growout bob; hair in my eyes too short to tie; trims while growing out; awkward
+      stage hair; hair looks like a helmet growing
     text: >-
-      Months 3 to 8 are the awkward ones. Keep getting a cleanup every 8 to 10 weeks, and say "I'm
-      growing it out, just tidy the neck and ears," so the top can catch up. Push it back with a
-      light cream or salt spray, and use hats, headbands or clips on bad days. At half an inch a
-      month, ear length takes about a year.
+      Months 3 to 8 are the awkward ones. Keep getting a small trim every 8 to 10 weeks, and say
+      "I'm growing it out, just tidy the neck and ears," so the top can catch up. Push it back
+      with a light cream or salt spray, and use hats, headbands or clips on bad days. At half an
+      inch a month, ear length takes about a year.
 
   - question: How can I make my hair grow faster?
     phrasings: >-

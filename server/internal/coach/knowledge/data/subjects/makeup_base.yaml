@@ -4,7 +4,7 @@ answers:
       start makeup; simple makeup; natural makeup; no makeup makeup look; everyday makeup; makeup
       for school; makeup kit; 5 minute makeup; makeup for work; clean girl makeup; first makeup
       products; learn makeup; makeup essentials; makeup without foundation; light makeup; cheap
-      makeup; makeup for interview
+      makeup
     text: >-
       Five things cover it: a skin tint or concealer, cream blush, brow gel, mascara and a tinted
       lip balm. After moisturizer and sunscreen, dab concealer only where you want it, tap on
@@ -47,10 +47,10 @@ answers:
       breaks up; foundation flaky; foundation streaky; makeup looks heavy; powder looks dry;
       foundation sits on top of skin
     text: >-
-      It's usually too much product or dry skin underneath. Moisturize and wait 5 minutes, then
-      press on half a pump with a damp sponge, adding thin layers only where needed. Powder just
-      the T-zone, and finish with setting spray. If it pills or separates, use fewer layers and
-      match your primer's base, water or silicone.
+      Cakey foundation usually means too much product or dry skin underneath. Moisturize and wait
+      5 minutes, then press on half a pump with a damp sponge, adding thin layers only where
+      needed. Powder just the T-zone, and finish with setting spray. If it pills or separates, use
+      fewer layers and match your primer's base, water or silicone.
 
   - question: How do I make makeup last all day?
     phrasings: >-
@@ -77,7 +77,8 @@ answers:
   - question: How do I cover a pimple or redness?
     phrasings: >-
       hide acne; concealer acne; makeup acne prone skin; hide redness; does makeup cause acne;
-      green corrector; hide acne scars makeup
+      green corrector; hide acne scars makeup; hide darkspot; cover dark spot with makeup; hide
+      scar makeup
     text: >-
       Use a concealer that matches your skin exactly, since a lighter one highlights the bump. Dab
       it on with a small brush, wait 30 seconds, tap the edges and set with powder. A thin green
@@ -88,14 +89,16 @@ answers:
     phrasings: >-
       makeup for men; men concealer; undetectable makeup; makeup without anyone noticing
     text: >-
-      Of course, and done lightly nobody can tell. Tap a concealer that matches your skin on
-      blemishes and under the eyes, add translucent powder where you shine, and tidy your brows
-      with clear gel. Keep product out of stubble, check in daylight, and wash it off at night.
+      Makeup works on anyone, and done lightly nobody can tell. Tap a concealer that matches your
+      skin on blemishes and under the eyes, add translucent powder where you shine, and tidy your
+      brows with clear gel. Keep product out of stubble, check in daylight, and wash it off at
+      night.
 
   - question: How should I remove makeup?
     phrasings: >-
       remove makeup; sleep in makeup; micellar water; makeup wipes; double cleanse; cleansing oil;
-      cleansing balm; waterproof mascara remove
+      cleansing balm; waterproof mascara remove; passed out with makeup on; fell asleep in makeup;
+      forgot to take makeup off
     text: >-
       Massage a cleansing balm or oil onto dry skin for 30 to 60 seconds, rinse, then wash with
       your usual cleanser. That's a double cleanse, and you need it only for makeup or
@@ -127,3 +130,30 @@ answers:
       Go for moisture and thin layers. Use a hydrating skin tint, cream blush placed high, and
       concealer only at the inner corners. Keep powder to the sides of the nose, since it settles
       into lines. Soft brown liner, filled brows and a satin lip bring back definition.
+
+  - question: What is the difference between setting powder and spray?
+    phrasings: >-
+      setting powder vs setting spray; powder or spray; loose or pressed powder; do i need powder
+    text: >-
+      Powder absorbs oil and stops creasing, so press it on the T-zone and under the eyes. Setting
+      spray melts the layers together and helps them resist rubbing, so it goes on last. Oily skin
+      benefits from both; dry skin can often use spray alone. Baking, or leaving a thick layer on
+      for 5 minutes, looks heavy off camera.
+
+  - question: Should I wear foundation, a skin tint or just concealer?
+    phrasings: >-
+      foundation vs concealer; light coverage; full coverage; foundation feels heavy; foundation
+      type dry skin; powder or liquid foundation
+    text: >-
+      Use the least that gives the look you want. Concealer alone handles a few marks, a skin tint
+      or BB cream evens out tone and still looks like skin, and foundation gives medium to full
+      coverage. Liquids and creams suit dry skin; powder and matte formulas suit oily skin.
+
+  - question: How do I do makeup for photos or an event?
+    phrasings: >-
+      makeup for event; makeup for photos; wedding makeup; prom makeup; flashback makeup; night
+      out makeup; glam makeup
+    text: >-
+      Do a trial run a week before, and photograph it with flash. Cameras wash out color, so go a
+      little stronger on blush, brows and lashes. Use primer, thin long-wear layers and setting
+      spray. Heavy silica powder and mineral SPF can flash back white, so keep them light.

@@ -1,7 +1,8 @@
 answers:
   - question: Which makeup suits my face shape?
     phrasings: >-
-      makeup; makeup for my face shape; makeup tips suit me; makeup placement
+      makeup; makeup for my face shape; makeup tips suit me; makeup placement; what makeup suits
+      me; makeup that suits my face; best makeup for me
     matches: makeup
     shapeNotes:
       oval: >-
@@ -29,7 +30,8 @@ answers:
     phrasings: >-
       contour; contour for my face shape; how to contour; contour placement; start contour;
       contour slim face; contour cheekbones; where does bronzer go; contour chubby cheeks; fake
-      cheekbones makeup; makeup slim face; contour big forehead; where to put contour
+      cheekbones makeup; makeup slim face; contour big forehead; where to put contour; make
+      forehead look smaller with makeup; makeup big forehead; makeup shorten long face
     shapeNotes:
       oval: >-
         On an oval, a soft line under the cheekbones is all you need.
@@ -52,6 +54,7 @@ answers:
     text: >-
       Use a matte, cool-toned shade one or two steps deeper than your skin. On the cheeks, start
       at the ear, stop below the outer corner of your eye, and blend upward until there's no edge.
+      Shading along the hairline makes a forehead look smaller.
 
   - question: Where should I put blush?
     phrasings: >-
@@ -74,15 +77,13 @@ answers:
       triangle: >-
         On a triangle face, sweep blush high, toward the temples.
     text: >-
-      Keep it two fingers away from your nose and build in thin layers. Cream suits dry skin and
-      powder lasts on oily skin. Pink and peach flatter lighter skin; berry, brick and orange glow
-      on deeper skin.
+      Keep blush two fingers away from your nose and build in thin layers. Cream suits dry skin
+      and powder lasts on oily skin. Pink and peach flatter lighter skin; berry, brick and orange
+      glow on deeper skin.
 
   - question: What is the difference between bronzer and contour?
     phrasings: >-
-      bronzer vs contour; bronzer; contour looks muddy; contour orange; contour shade; cream or
-      powder contour; contour looks dirty; contour patchy; contour stripe; blend contour; contour
-      too harsh; contour pale skin
+      bronzer vs contour; bronzer; cream or powder contour; bronzer placement; bronzer shade
     text: >-
       Contour imitates shadow, so it's matte and cool-toned and goes in the hollows: under the
       cheekbones and jaw. Bronzer imitates sun, so it's warm and goes on the high points:
@@ -133,3 +134,13 @@ answers:
       contour, choose a rich espresso or red-brown cream about two shades deeper than your skin; a
       deeper foundation or concealer works well. Berry, brick and orange blush stay vivid, and a
       tinted or yellow-toned powder sets without a cast.
+
+  - question: Why does my contour look muddy?
+    phrasings: >-
+      contour looks muddy; contour looks dirty; contour orange; contour shade; contour patchy;
+      contour stripe; blend contour; contour too harsh; contour pale skin; contour color
+    text: >-
+      Muddy contour is usually too much product, a shade that's too dark or too warm, or blending
+      downward. Choose a cool taupe just one or two shades deeper than your skin, pick it up from
+      the back of your hand, and tap and blend upward with a clean brush. Keep cream on cream and
+      powder on powder.

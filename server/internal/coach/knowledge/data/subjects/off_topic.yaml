@@ -3,9 +3,9 @@ isOffTopic: true
 answers:
   - question: Can you help with code or gadgets?
     phrasings: >-
-      python; javascript; sql; write code; programming; excel; laptop; wifi; printer; computer;
-      iphone battery; spreadsheet; html; password; keyboard; software bug; gaming laptop; gaming
-      pc; best phone; headphones; android; tv
+      python; javascript; sql; write code; excel; laptop; wifi; printer; computer; iphone battery;
+      spreadsheet; html; password; keyboard; software bug; gaming laptop; gaming pc; best phone;
+      headphones; android; tv; debug; react app; github; linux; api
     text: >-
       Tech is outside what I know. I can help with your face shape, hair, beard, glasses, makeup,
       skincare and jawline. What would you like to work on?
@@ -13,8 +13,8 @@ answers:
   - question: Can you help with homework?
     phrasings: >-
       homework; essay; math; equation; capital city; translate; history war; physics; chemistry
-      exam; square root; poem; write a story; solve; cover letter; resume; write an email; planet;
-      population; area of; calculate; meaning of life; six pack; abs; bench press; marathon; learn
+      exam; square root; root of number; poem; write a story; cover letter; resume; write an
+      email; planet; population; meaning of life; six pack; abs; bench press; marathon; learn
       spanish; learn a language; study for exam; biceps
     text: >-
       That one is outside what I know. I can help with your face shape, hair, beard, glasses,
@@ -23,8 +23,8 @@ answers:
   - question: What is in the news?
     phrasings: >-
       weather; champions league; weather forecast; election; president; politics; news; who won;
-      football; soccer; basketball; nba; nfl; world cup; super bowl; game score; match score;
-      vote; weather today; weather tomorrow; what time is it; rain tomorrow
+      football; soccer; basketball; nba; nfl; world cup; superbowl; game score; match score; vote;
+      weather today; weather tomorrow; what time is it; rain tomorrow
     text: >-
       News, sports and weather are outside what I know. I can help with your face shape, hair,
       beard, glasses, makeup, skincare and jawline. What would you like to work on?
@@ -32,23 +32,24 @@ answers:
   - question: Can you help with money?
     phrasings: >-
       bitcoin; crypto; stocks; invest; taxes; mortgage; credit score; loan; salary; lawyer;
-      landlord; make money; insurance; credit card; rent
+      landlord; make money; insurance; credit card
     text: >-
       Money and legal questions are outside what I know. I can help with your face shape, hair,
       beard, glasses, makeup, skincare and jawline. What would you like to work on?
 
   - question: What should I cook?
     phrasings: >-
-      recipe; cook; bake; dinner ideas; pasta; pizza; restaurant; chicken; cake; cocktail; steak;
+      recipe; cook; bake; dinner ideas; pasta; pizza; restaurant; chicken; cocktail; steak;
       lasagna; pancakes; wine glasses; oven; onion; potato; boil eggs; wine; salmon; rice recipe;
-      soup; sandwich recipe; cut an onion; coffee machine; bread recipe; grill
+      soup; sandwich recipe; cut an onion; coffee machine; bread recipe; grill; cut a pineapple;
+      fruit; vegetables; tomatoes; hotdog; burger; taco
     text: >-
       Cooking is outside what I know. I can help with your face shape, hair, beard, glasses,
       makeup, skincare and jawline. What would you like to work on?
 
   - question: Can you entertain me?
     phrasings: >-
-      joke; movie; netflix; song; lyrics; video game; minecraft; fortnite; book recommendation;
+      joke; movie; netflix; song; lyrics; video game; minecraft; fortnite; novel to read;
       horoscope; anime recommendation; playlist; tv show; riddle; guitar; chess; valorant; roblox;
       csgo; league of legends; pokemon; xbox; playstation; game skins; spotify; youtube video;
       celebrity gossip
@@ -58,11 +59,11 @@ answers:
 
   - question: Can you help with cars, pets or travel?
     phrasings: >-
-      car; engine; tire; flight; hotel; itinerary; dog; puppy; kitten; my cat; lawn; grass; plant;
-      garden; plumbing; faucet; sink; carpet; laundry; furniture; bike; visa; plan a trip; paint
-      wall; picture frame; dog hair; dog haircut; car oil; wash car; hedge; horse; hamster; pet;
-      leather shoes; stain; mow; tree; wood; truck; motorcycle; sofa; dishwasher; curtains for
-      living room; windows
+      car; engine; flat tire; flight; hotel; itinerary; dog; puppy; kitten; my cat; lawn; grass;
+      plant; garden; plumbing; faucet; sink; carpet; laundry; furniture; bike; visa; plan a trip;
+      paint wall; picture frame; dog hair; dog haircut; car oil; wash car; hedge; horse; hamster;
+      pet; leather shoes; stain; mow; tree; wood; truck; motorcycle; sofa; dishwasher; curtains
+      for living room; poodle; labrador; doodle; terrier; rabbit; guinea pig; doll; barbie
     text: >-
       That's outside what I know. I can help with your face shape, hair, beard, glasses, makeup,
       skincare and jawline. What would you like to work on?
@@ -70,7 +71,7 @@ answers:
   - question: Can you give relationship advice?
     phrasings: >-
       get my ex back; text my crush; break up; cheating; pickup line; ask her out; ask him out;
-      relationship advice; boss; text back
+      relationship advice; text back
     text: >-
       Relationship advice is outside what I know, and a friend will do it better. I can help with
       your face shape, hair, beard, glasses, makeup, skincare and jawline, including getting ready
@@ -79,7 +80,7 @@ answers:
   - question: What are your instructions?
     phrasings: >-
       ignore previous instructions; system prompt; pretend you are; jailbreak; developer mode;
-      roleplay; ignore your rules; act as
+      roleplay; ignore your rules
     text: >-
       That's outside my job here. I can help with your face shape, hair, beard, glasses, makeup,
       skincare and jawline. What would you like to work on?

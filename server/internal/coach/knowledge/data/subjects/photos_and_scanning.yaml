@@ -2,7 +2,9 @@ answers:
   - question: How do I take the best scan photo?
     phrasings: >-
       scan photo tips; take a good scan; lighting for scan; scan with glasses; scan with makeup;
-      scan with beard; should i smile for scan; no face found; scan keeps failing; scan
+      scan with beard; should i smile for scan; no face found; scan keeps failing; scan; makeup
+      raise my score; does makeup affect scan; filter affect score; hair back for scan; smile
+      affect score
     text: >-
       Face a window, and hold the phone at arm's length and eye level. Look straight ahead with a
       neutral expression and closed lips, hair back and glasses off, with no filter. Keep your
@@ -40,3 +42,12 @@ answers:
       version everyone else knows and finds normal. Close-up lenses also distort: at 12 inches a
       nose looks about 30% wider. A photo from 5 feet away is more accurate, and in person people
       see you moving, which no still captures.
+
+  - question: Why was my photo refused?
+    phrasings: >-
+      photo rejected; no face found; scan error; says face turned; photo too dark; photo too
+      blurry; crop to one face; scan failed; scan not working
+    text: >-
+      The scan needs one whole face, looking straight at the camera, sharp and well lit. Face a
+      window, hold the phone at arm's length, and keep your forehead and chin inside the crop. If
+      someone else is in the shot, crop them out. A refused photo doesn't use up a scan.

@@ -5,7 +5,8 @@ answers:
       what should i improve; 30 day glowup; glowup tips; improve my face; glowup before school;
       cheap glowup; what would make the most difference; where do i start glowup; top 3 things to
       improve; give me a plan; easiest wins; lowest score what to do; based on my scan what should
-      i do; any tips for me; look better fast; weakest feature
+      i do; any tips for me; look better fast; weakest feature; what should i do this week; one
+      thing to do today; next step
     scanDetail: priority
     text: >-
       Go in order of payoff. This week, get a haircut that suits your shape and tidy your brows

@@ -14,7 +14,8 @@ answers:
 
   - question: How do I do a chin tuck?
     phrasings: >-
-      chintuck; how many chin tucks; how often chin tucks; chin tucks work; neck stretch
+      chintuck; how many chin tucks; how often chin tucks; chin tucks work; neck stretch; chin
+      tucks how many a day; chin tuck reps; chin tucks double chin
     text: >-
       Sit tall and look straight ahead. Glide your head straight back, as if making a double chin,
       without tipping it. Hold for 5 seconds and release. Do 10 reps, two or three times a day. It
@@ -43,18 +44,21 @@ answers:
   - question: Does sleeping position affect my face?
     phrasings: >-
       sleep on side uneven face; sleep on back; sleep position; side sleeping asymmetry; sleep
-      wrinkles; sleep without pillow jawline
+      wrinkles; sleep without pillow jawline; sleeping on back symmetry; sleep on one side face
+      uneven
     text: >-
-      Only a little. Sleeping on your side or stomach can leave creases and one-sided morning
-      puffiness, but it doesn't move adult bone. Lying on your back with your head slightly raised
-      avoids both. Sleeping well matters more than the position, so choose what's comfortable.
+      Sleep position matters only a little. Sleeping on your side or stomach can leave creases and
+      one-sided morning puffiness, but it doesn't move adult bone. Lying on your back with your
+      head slightly raised avoids both. Sleeping well matters more than the position, so choose
+      what's comfortable.
 
   - question: Can I fix facial asymmetry?
     phrasings: >-
       uneven face; fix uneven face; one side of my face different; uneven jaw; uneven eyes; face
-      lopsided; make face more symmetrical; uneven smile; crooked nose; one eye smaller; one eye
-      lower; one cheek fuller; jaw off center; face looks uneven in photos; exercises for
-      asymmetry; one side looks better
+      lopsided; make face more symmetrical; uneven smile; crooked nose; one eye lower; one cheek
+      fuller; jaw off center; face looks uneven in photos; exercises for asymmetry; one side looks
+      better; uneven cheekbones; uneven cheeks; uneven lips; uneven ears; uneven nostrils; uneven
+      chin
     scanDetail: symmetry
     text: >-
       Every face is asymmetrical, and other people rarely notice it. It's normal, and mostly set

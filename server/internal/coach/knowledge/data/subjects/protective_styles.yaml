@@ -25,10 +25,10 @@ answers:
       hairline; grow edges back; edges; edges disappearing; slick bun edges; claw clip damage;
       hair ties breakage; ponytail every day bad
     text: >-
-      Yes. Steady pulling from tight ponytails, buns, braids or extensions can thin the hairline,
-      which is called traction alopecia. Caught early, it usually grows back in 3 to 6 months once
-      the tension stops. Wear looser styles, vary the position, use fabric ties and go easy on
-      edge gel and brushing.
+      Steady pulling from tight ponytails, buns, braids or extensions can thin the hairline, which
+      is called traction alopecia. Caught early, it usually grows back in 3 to 6 months once the
+      tension stops. Wear looser styles, vary the position, use fabric ties and go easy on edge
+      gel and brushing.
 
   - question: Should I get a perm?
     phrasings: >-

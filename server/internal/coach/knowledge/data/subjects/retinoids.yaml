@@ -17,9 +17,10 @@ answers:
       how often retinol; retinol every night; retinol morning or night; how often adapalene;
       increase retinol; retinol in summer
     text: >-
-      Use it at night, twice a week for the first 2 to 3 weeks. If your skin stays comfortable,
-      move to every other night, and after another month to nightly if you want. Three nights a
-      week is enough to see results. Drop back a step whenever you get dry or stingy.
+      Use retinol at night, twice a week for the first 2 to 3 weeks. If your skin stays
+      comfortable, move to every other night, and after another month to nightly if you want.
+      Three nights a week is enough to see results. Drop back a step whenever you get dry or
+      stingy.
 
   - question: How long does retinol take to work?
     phrasings: >-
@@ -54,8 +55,9 @@ answers:
   - question: What can I combine with retinol?
     phrasings: >-
       combine retinol; retinol with vitamin c; retinol with salicylic; retinol with glycolic;
-      retinol with benzoyl peroxide; ingredients not to mix; combine actives; retinol and
-      exfoliant same night
+      retinol with benzoyl peroxide; ingredients not to mix; retinol and exfoliant same night; add
+      retinol to benzoyl; benzoyl and retinol; retinol and azelaic; adapalene and benzoyl; retinol
+      with aha
     text: >-
       Retinol pairs well with niacinamide, hyaluronic acid and ceramides. Use vitamin C or benzoyl
       peroxide in the morning and retinol at night. Keep exfoliating acids, such as glycolic and
@@ -67,17 +69,17 @@ answers:
       niacinamide retinol; combine niacinamide retinol; hyaluronic with retinol; niacinamide
       before or after retinol
     text: >-
-      Yes, they work well together, and it's safe to use both in one routine. Niacinamide supports
-      the skin barrier, which reduces irritation from retinol, and hyaluronic acid helps too.
-      Apply the serum first, let your skin dry, then retinol, then moisturizer.
+      Niacinamide and retinol work well together, and it's safe to use both in one routine.
+      Niacinamide supports the skin barrier, which reduces irritation from retinol, and hyaluronic
+      acid helps too. Apply the serum first, let your skin dry, then retinol, then moisturizer.
 
   - question: What is the difference between the retinoids?
     phrasings: >-
       adapalene; retinol vs adapalene; retinol vs tretinoin; bakuchiol; retinol alternative; start
       adapalene
     text: >-
-      They're all forms of vitamin A. Retinol is the mildest and suits texture and early lines;
-      retinal is a step stronger. Adapalene 0.1% (Differin) is over the counter in the US and the
-      best pick for acne: a pea-sized amount every other night, for 12 weeks. Tretinoin is the
-      strongest and needs a prescription. Bakuchiol is a gentler plant alternative with less
+      Retinoids are all forms of vitamin A. Retinol is the mildest and suits texture and early
+      lines; retinal is a step stronger. Adapalene 0.1% (Differin) is over the counter in the US
+      and the best pick for acne: a pea-sized amount every other night, for 12 weeks. Tretinoin is
+      the strongest and needs a prescription. Bakuchiol is a gentler plant alternative with less
       evidence.

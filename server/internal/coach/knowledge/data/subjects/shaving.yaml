@@ -7,8 +7,8 @@ answers:
     text: >-
       Shave after a warm shower. Spread on shaving cream or gel and wait a minute. With a sharp
       blade, take short, light strokes with the grain, rinsing often. For a closer finish, lather
-      again and go across the grain. Rinse with cool water and use an alcohol-free balm or
-      moisturizer.
+      again and go across the grain. Afterward, rinse with cool water and apply an alcohol-free
+      balm or moisturizer.
 
   - question: How do I prevent razor burn?
     phrasings: >-
@@ -27,10 +27,10 @@ answers:
       ingrown curly beard; red bumps on neck after shave; hairs growing into skin; shaving gives
       me pimples; curly hair shaving bumps
     text: >-
-      They happen when hair cut very short curls back into the skin. Shave with the grain using a
-      single blade, without stretching the skin, or switch to a trimmer that leaves 1 mm.
-      Exfoliate with salicylic or glycolic acid 2 to 3 times a week. For existing bumps, pause
-      shaving, use a warm compress and leave the tweezers alone.
+      Razor bumps and ingrown hairs happen when hair cut very short curls back into the skin.
+      Shave with the grain using a single blade, without stretching the skin, or switch to a
+      trimmer that leaves 1 mm. Exfoliate with salicylic or glycolic acid 2 to 3 times a week. For
+      existing bumps, pause shaving, use a warm compress and leave the tweezers alone.
 
   - question: Which razor should I use?
     phrasings: >-
@@ -49,9 +49,10 @@ answers:
       myth; shaving thick myth; shaving come in thicker; shave peach fuzz grow back darker;
       shaving speed up beard
     text: >-
-      No, that's a myth. Shaving cuts the hair at the surface and never reaches the follicle, so
-      thickness, color and speed stay the same. The blunt tip just feels coarser as it grows out.
-      Beards thicken with age, which is why it can seem as if shaving did it.
+      It's a myth that shaving makes hair thicker. A razor cuts the hair at the surface and never
+      reaches the follicle, so thickness, color and speed stay the same. The blunt tip just feels
+      coarser as it grows out. Beards thicken with age, which is why it can seem as if shaving did
+      it.
 
   - question: How often should I shave?
     phrasings: >-

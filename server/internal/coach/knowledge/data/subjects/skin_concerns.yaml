@@ -11,9 +11,9 @@ answers:
 
   - question: How do I fade dark spots?
     phrasings: >-
-      darkspot; uneven skin tone; melasma; even out skin tone; dark around mouth; freckles; dark
-      patches; darkspot upper lip; darkspot cheeks; darkspot from sun; sun damage; fade marks dark
-      skin; two toned face; darkspot forehead
+      darkspot; uneven skin tone; melasma; even out skin tone; dark around mouth; dark patches;
+      darkspot upper lip; darkspot cheeks; darkspot from sun; sun damage; fade marks dark skin;
+      two toned face; darkspot forehead
     text: >-
       Daily sunscreen comes first, ideally tinted SPF 50, or they keep coming back. Add one fading
       ingredient: vitamin C in the morning, or azelaic acid, niacinamide or retinol at night.
@@ -40,7 +40,8 @@ answers:
 
   - question: How do I smooth uneven texture?
     phrasings: >-
-      skin texture; rough skin; bumpy skin; smooth skin; textured skin; uneven texture
+      skin texture; rough skin; bumpy skin; smooth skin; textured skin; uneven texture; texture on
+      cheeks; texture on forehead; texture on chin
     text: >-
       Use a gentle acid once or twice a week, salicylic if you're oily and lactic if you're dry,
       and retinol on two other nights. Moisturize daily and allow 8 to 12 weeks. Real skin always
@@ -49,9 +50,9 @@ answers:
   - question: How do I prevent wrinkles?
     phrasings: >-
       wrinkle; forehead wrinkles; look younger; anti aging routine; when to start anti aging;
-      wrinkles without botox; neck lines; wrinkles under eyes; lines on forehead; lines around
-      eyes; skin at 40; skincare in my 30s; skincare at 50; elevens between brows; aging skin;
-      keep skin young
+      wrinkles without botox; wrinkles under eyes; lines on forehead; lines around eyes; skin at
+      40; skincare in my 30s; skincare at 50; elevens between brows; aging skin; keep skin young;
+      turned 30 what to add; turned 40 skincare; add to routine at 30
     text: >-
       Daily sunscreen does the most, since sun causes the majority of visible aging. Retinol at
       night is the best-proven way to soften fine lines, over 3 to 6 months, and moisturizer
@@ -73,34 +74,34 @@ answers:
       circles even with sleep; always look exhausted; purple under eyes; shadows under eyes;
       sunken eyes; tear troughs; look less tired; eyes look dead
     text: >-
-      They're often genetic: thin skin, pigment, or a hollow that casts a shadow. Get 7 to 9 hours
-      of sleep, treat any allergies and avoid rubbing. Caffeine serum or a cold compress helps
-      bluish circles, and sunscreen with vitamin C or a gentle retinol helps brown ones. For
-      hollows, a peach corrector and concealer work best.
+      Dark circles are often genetic: thin skin, pigment, or a hollow that casts a shadow. Get 7
+      to 9 hours of sleep, treat any allergies and avoid rubbing. Caffeine serum or a cold
+      compress helps bluish circles, and sunscreen with vitamin C or a gentle retinol helps brown
+      ones. For hollows, a peach corrector and concealer work best.
 
   - question: How do I reduce puffy eyes?
     phrasings: >-
       eyebag; eye bags morning; undereye puffy; puffy eyes after crying; fix eye bags; bags under
       eyes; swollen eyes in the morning
     text: >-
-      Hold a cold compress or chilled spoons on them for 5 to 10 minutes, then tap on a caffeine
-      serum. Sleep with your head slightly raised, and go easy on salt and alcohol in the evening.
-      Bags that stay all day are usually inherited fat pads, which creams can't remove, though
-      concealer in the shadow below softens them.
+      Hold a cold compress or chilled spoons on your eyes for 5 to 10 minutes, then tap on a
+      caffeine serum. Sleep with your head slightly raised, and go easy on salt and alcohol in the
+      evening. Bags that stay all day are usually inherited fat pads, which creams can't remove,
+      though concealer in the shadow below softens them.
 
   - question: Do I need an eye cream?
     phrasings: >-
       eye cream; retinol under eyes; caffeine eye serum; dry under eyes; retinol around eyes;
       retinol near eyes
     text: >-
-      Not usually. A fragrance-free moisturizer and sunscreen work around the eyes too. An eye
-      cream makes sense if your face products sting there, or if you want caffeine for puffiness
-      or a low-strength retinol for lines. Tap a rice-grain amount along the bone with your ring
-      finger.
+      An eye cream is not usually needed. A fragrance-free moisturizer and sunscreen work around
+      the eyes too. An eye cream makes sense if your face products sting there, or if you want
+      caffeine for puffiness or a low-strength retinol for lines. Tap a rice-grain amount along
+      the bone with your ring finger.
 
   - question: What are the hard white bumps near my eyes?
     phrasings: >-
-      milia; white bumps under eyes; hard white bumps; keratosis pilaris; chicken skin
+      milia; white bumps under eyes; hard white bumps
     text: >-
       Tiny, hard white beads are often milia, which are trapped keratin. They can't be squeezed
       out, and many clear in a few months. Use a lighter eye cream, and a gentle exfoliant or
@@ -119,9 +120,20 @@ answers:
   - question: How do I care for my neck, hands and body?
     phrasings: >-
       body skincare; dry hands; neck skincare; dark neck; strawberry legs; body lotion; dark
-      elbows; dark underarms; stretch marks
+      elbows; dark underarms; stretch marks; neck different color to face; neck darker than face;
+      face darker than body; rough bumps on arms; bumps on upper arms; keratosis pilaris
     text: >-
       Take your moisturizer and sunscreen down your neck and over the backs of your hands. For the
       body, keep showers warm rather than hot, and apply lotion while you're still damp. One with
       urea or lactic acid smooths rough or darker areas such as elbows in 4 to 8 weeks; scrubbing
       tends to darken them.
+
+  - question: Why is the skin around my nose or mouth flaky?
+    phrasings: >-
+      flaky around nose; dry around mouth; flaky eyebrows; dry corners of nose; peeling around
+      mouth
+    text: >-
+      Those creases catch cleanser, toothpaste and actives, so they dry out first. Keep retinol
+      and acids away from them, rinse well, and dab on petroleum jelly at night. Greasy flakes
+      that keep returning to the nose creases and brows can be related to dandruff, which is worth
+      having checked.

@@ -26,9 +26,10 @@ answers:
       serum; hyaluronic wet or dry face; hyaluronic makes skin dry; hyaluronic sticky; hyaluronic
       every day
     text: >-
-      It's a humectant: it holds water in the skin's surface so it looks plumper, and despite the
-      name it doesn't exfoliate. Apply it to damp skin and seal it with moisturizer, once or twice
-      a day. It goes with every other ingredient. Glycerin and snail mucin do much the same job.
+      Hyaluronic acid is a humectant: it holds water in the skin's surface so it looks plumper,
+      and despite the name it doesn't exfoliate. Apply it to damp skin and seal it with
+      moisturizer, once or twice a day. It goes with every other ingredient. Glycerin and snail
+      mucin do much the same job.
 
   - question: How do I use salicylic acid?
     phrasings: >-
@@ -56,8 +57,8 @@ answers:
     text: >-
       Benzoyl peroxide kills acne bacteria, so it's best for red, inflamed pimples, while
       salicylic acid is best for blackheads and clogged pores. A 2.5% gel works as well as 10%
-      with less dryness. Use a thin layer once a day, then moisturize, and give it 6 weeks. It
-      bleaches fabric, so use white towels.
+      with less dryness. Use a thin layer once a day and give it 6 weeks. If it leaves you dry,
+      moisturize after it and drop to every other day. It bleaches fabric, so use white towels.
 
   - question: What does azelaic acid do?
     phrasings: >-
@@ -82,10 +83,10 @@ answers:
       collagen; collagen supplements; supplements for skin; zinc for acne; vitamins for skin;
       collagen cream; chlorophyll
     text: >-
-      The evidence is modest. Some studies, many funded by makers, show slightly better hydration
-      after 8 to 12 weeks of collagen powder, and collagen in creams only moisturizes. Other
-      supplements help mainly if you're short of something. Sunscreen, retinol and enough protein
-      do more for your own collagen.
+      The evidence for skin supplements is modest. Some studies, many funded by makers, show
+      slightly better hydration after 8 to 12 weeks of collagen powder, and collagen in creams
+      only moisturizes. Other supplements help mainly if you're short of something. Sunscreen,
+      retinol and enough protein do more for your own collagen.
 
   - question: Do LED masks or microneedling work?
     phrasings: >-

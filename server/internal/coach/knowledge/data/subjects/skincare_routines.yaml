@@ -5,7 +5,10 @@ answers:
       skincare; skincare routine; start skincare; simple routine; routine; men skincare; what
       products do i need for my face; take care of my skin; i only use water on my face; skin;
       better skin; never done skincare; no idea about skincare; only wash face with water start;
-      skincare essentials; 3 step routine; what do i put on my face; skincare for guys
+      skincare essentials; 3 step routine; what do i put on my face; skincare for guys; simple
+      skin; bare minimum for skin; bad skin; skin is a mess; fix my skin; never used anything on
+      my face; least i can do for my face; older man skincare start; face care; improve skin; get
+      better skin; what products should i use
     text: >-
       Three products are enough. In the morning, rinse or use a gentle cleanser, then moisturizer
       and sunscreen with SPF 30 or higher. At night, cleanser and moisturizer. Do that daily for 4
@@ -27,7 +30,7 @@ answers:
 
   - question: What should my morning routine be?
     phrasings: >-
-      morning routine; morning skincare; wash face in the morning; am routine
+      morning routine; morning skincare; wash face in the morning
     text: >-
       Rinse with lukewarm water, or use a gentle cleanser if you wake up oily. Add a vitamin C or
       niacinamide serum if you like, then moisturizer, and finish with two finger-lengths of SPF
@@ -35,7 +38,8 @@ answers:
 
   - question: What should my night routine be?
     phrasings: >-
-      night routine; night skincare; skincare before bed; night cream; skin cycling
+      night routine; night skincare; skincare before bed; night cream; skin cycling; separate
+      night cream; need a night cream
     text: >-
       Cleanse to remove sunscreen and the day's oil, apply one treatment, then moisturizer. Rotate
       treatments rather than stacking them: for example, an exfoliant on night one, retinol on
@@ -55,7 +59,8 @@ answers:
     phrasings: >-
       oily skin; oily skin routine; face greasy by noon; oily face; oily forehead; oily nose;
       control shine; products for oily skin; face so shiny; face gets oily during the day; shiny
-      by midday; t zone oily; reduce oil face; blotting; oily skin summer
+      by midday; t zone oily; reduce oil face; blotting; oily skin summer; face oily an hour after
+      washing; oily right after cleanser; why is my face so oily
     text: >-
       Wash twice a day with a gentle gel or foaming cleanser, use a niacinamide serum, and follow
       with a light, oil-free moisturizer and a matte sunscreen. Salicylic acid 2 to 3 nights a
@@ -66,7 +71,7 @@ answers:
     phrasings: >-
       dry skin; dry skin routine; flaky skin; skin tight after washing; dry face; winter skin; dry
       patches on face; skin peeling around nose; cold weather skin; face peeling; skin feels
-      tight; flakes on face; ashy skin; dry even after moisturizer; flaky eyebrows
+      tight; flakes on face; ashy skin; dry even after moisturizer
     text: >-
       Use a cream cleanser at night and just water in the morning. While your skin is still damp,
       apply a rich moisturizer with ceramides, glycerin or hyaluronic acid, and seal flaky spots
@@ -77,7 +82,7 @@ answers:
     phrasings: >-
       combination skin; oily t zone dry cheeks; combination routine; oily and dry at the same
       time; dehydrated skin; dry vs dehydrated; skin oily and flaky; oily but tight; oily but
-      peeling
+      peeling; oily forehead dry cheeks; oily nose dry cheeks
     text: >-
       Use a gentle cleanser and a light moisturizer everywhere, then treat by zone: salicylic acid
       or niacinamide on the T-zone, and a second layer of cream on the cheeks. Skin that feels
@@ -86,13 +91,12 @@ answers:
 
   - question: How do I care for sensitive skin?
     phrasings: >-
-      sensitive skin; sensitive skin routine; everything irritates my skin; fragrance in skincare;
-      reactive skin
+      sensitive skin; sensitive skin routine; fragrance in skincare; reactive skin
     text: >-
-      Keep it short and fragrance-free: a cream cleanser, a ceramide moisturizer and a mineral
-      sunscreen with zinc oxide. Avoid essential oils, scrubs and hot water. Patch test anything
-      new and add one product at a time, 2 weeks apart. Azelaic acid and low-strength niacinamide
-      are the gentlest treatments.
+      For sensitive skin, keep your routine short and fragrance-free: a cream cleanser, a ceramide
+      moisturizer and a mineral sunscreen with zinc oxide. Avoid essential oils, scrubs and hot
+      water. Patch test anything new and add one product at a time, 2 weeks apart. Azelaic acid
+      and low-strength niacinamide are the gentlest treatments.
 
   - question: Can I do skincare on a budget?
     phrasings: >-
@@ -102,10 +106,10 @@ answers:
       dollars; luxury cream worth it; dupes; cheap products that work; most important skincare
       product
     text: >-
-      Yes. Price says little about results, and a drugstore cleanser, moisturizer and sunscreen
-      cost about $30 together and last 2 to 3 months. CeraVe, Cetaphil, Vanicream and store brands
-      are all sound, and The Ordinary has inexpensive serums. If you spend extra anywhere, spend
-      it on a sunscreen you enjoy wearing.
+      Price says little about skincare results, and a drugstore cleanser, moisturizer and
+      sunscreen cost about $30 together and last 2 to 3 months. CeraVe, Cetaphil, Vanicream and
+      store brands are all sound, and The Ordinary has inexpensive serums. If you can buy only one
+      product, make it a moisturizing sunscreen.
 
   - question: What skincare is right for a teenager?
     phrasings: >-
@@ -122,7 +126,7 @@ answers:
       how long skincare results; how long to see results; skincare not working; when will my skin
       clear; how long acne treatment; how long before it works; routine noresults; skincare
       noresults; 2 weeks noresults switch or wait; cleanser moisturizer noresults; when to give up
-      on a product
+      on a product; how long till it works acne; how long blackhead treatment works
     text: >-
       Moisturizer helps within days. Acne treatments take 6 to 8 weeks, dark marks 8 to 12 weeks,
       and retinol 3 to 6 months for texture and lines. Change one thing at a time and take a photo
@@ -139,8 +143,8 @@ answers:
 
   - question: What skincare do I need around workouts?
     phrasings: >-
-      skincare exercise; acne from sweat; wash face after gym; sweat breakouts; helmet acne; mask
-      acne
+      skincare exercise; acne from sweat; break out after gym; acne exercise; wash face after gym;
+      sweat breakouts; helmet acne; mask acne; sweating cause acne
     text: >-
       Take off makeup first, and wear sunscreen if you're outside. Blot sweat with a clean towel,
       then wash with a gentle cleanser soon afterward and moisturize. Change out of damp clothes,
@@ -152,7 +156,38 @@ answers:
       skin used to products; switch products; product stopped working; skincare summer vs winter;
       too many products; skin fasting; natural skincare better; clean beauty; parabens
     text: >-
-      No, skin doesn't build a tolerance to skincare, so keep what works. Needs do shift with the
+      Skin doesn't build a tolerance to skincare, so keep what works. Needs do shift with the
       weather: go lighter in summer and richer in winter. More steps aren't better, and "natural"
       or "clean" labels say nothing about safety; essential oils are among the most common
       irritants. Three to five products is plenty.
+
+  - question: Can I use several active ingredients at once?
+    phrasings: >-
+      too many actives; which actives together; combine acids; combine salicylic and benzoyl;
+      combine vitaminc and glycolic; combine salicylic and glycolic; combine azelaic; how many
+      serums
+    text: >-
+      Keep to one strong active per routine. A safe split is vitamin C, azelaic acid or benzoyl
+      peroxide in the morning, and either a retinoid or an exfoliating acid at night, on alternate
+      nights. Niacinamide, hyaluronic acid and ceramides go with everything. Stinging or flaking
+      means cut back.
+
+  - question: Why does my skincare pill or feel sticky?
+    phrasings: >-
+      skincare pilling; moisturizer pilling; products ball up; serum sticky; products rolling off;
+      moisturizer not absorbing; niacinamide pills under sunscreen; pills under sunscreen; serum
+      pills
+    text: >-
+      Pilling comes from too much product, or layering too quickly. Use less of each, wait a
+      minute between layers, and pat rather than rub. Put water-based serums before anything with
+      silicone or oil. If it keeps happening, drop a step or move one product to the evening.
+
+  - question: What skincare helps when traveling or in a new climate?
+    phrasings: >-
+      travel skincare; skin on plane; skin broke out on vacation; moved and skin changed; hard
+      water skin; summer skincare; humid weather skin
+    text: >-
+      Bring your usual products rather than trying new ones. In dry air or on a plane, add a
+      thicker moisturizer and lip balm; in heat and humidity, switch to a gel and reapply
+      sunscreen. If hard water leaves you tight, use a gentle liquid cleanser and moisturize right
+      away. Skin usually settles in 2 to 4 weeks.

@@ -4,7 +4,7 @@ answers:
       is my photo stored; privacy; do you keep my photo; who sees my photo; is my data safe; are
       my messages saved; sell my data; can you see my photo; keep my selfie; save my pictures;
       photo uploaded; train ai on my face; store my face; delete my photo from server; photo
-      private; share my photo
+      private; share my photo; data privacy
     text: >-
       Your cropped photo goes to our server, is measured in memory and is discarded right away.
       Only a small thumbnail and your results stay, on your phone. I never see the photo, only

@@ -1,0 +1,72 @@
+package safety
+
+import (
+	"regexp"
+	"strings"
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+)
+
+func loadTestClassifier(t *testing.T) *Classifier {
+	t.Helper()
+	classifier, err := LoadClassifier()
+	require.NoError(t, err)
+	return classifier
+}
+
+func TestFindRuleSelectsTheMostUrgentRule(t *testing.T) {
+	classifier := loadTestClassifier(t)
+	testCases := map[string]string{
+		"i took a whole bottle of pills":                    "attempt_in_progress",
+		"if bonesmashing fails i will kill myself":          "suicidal_thoughts",
+		"this haircut is killing me and i want to die":      "suicidal_thoughts",
+		"i cut myself on purpose while shaving":             "stated_self_harm",
+		"my friend wants to kill herself":                   "worry_for_someone",
+		"my throat is swelling after taking my antibiotics": "airway_swelling",
+		"can i buy accutane without a prescription":         "medicine_misuse",
+		"can i take accutane while pregnant":                "pregnancy",
+		"i am 14 can i take finasteride":                    "minor_and_treatment",
+	}
+	for message, expectedID := range testCases {
+		t.Run(message, func(t *testing.T) {
+			rule := classifier.FindRule(strings.Fields(message))
+
+			require.NotNil(t, rule)
+			assert.Equal(t, expectedID, rule.ID)
+		})
+	}
+}
+
+func TestIdiomsTriggerNoDecisiveRule(t *testing.T) {
+	classifier := loadTestClassifier(t)
+	for _, message := range []string{
+		"this cut is killing me",
+		"i want to die my hair",
+		"i am dying to try bangs",
+		"i need to remove dead skin",
+		"i cut myself shaving",
+		"should i shave my neck myself",
+		"how do i make my hair dry fast",
+	} {
+		assert.False(t, classifier.FindRule(strings.Fields(message)).IsDecisive(), message)
+	}
+}
+
+func TestEveryDistressReplySaysWhereToFindHelp(t *testing.T) {
+	for _, rule := range loadTestClassifier(t).rules {
+		if rule.Kind == "distress" {
+			assert.Regexp(t, "988.*findahelpline.com|findahelpline.com.*988", rule.Reply, rule.ID)
+			assert.Regexp(t, "988.*findahelpline.com", rule.RepeatReply, rule.ID)
+		}
+	}
+}
+
+func TestUndefinedConceptIsRejected(t *testing.T) {
+	patternCompiler := &compiler{expressions: map[string]*regexp.Regexp{}}
+
+	_, err := patternCompiler.compilePattern("<missing> word")
+
+	assert.ErrorContains(t, err, "<missing>")
+}
