@@ -89,6 +89,18 @@ it('sends the waiting message after a purchase', async () => {
   expect(await screen.findByText('Answer to: and sunglasses?')).toBeOnTheScreen();
 });
 
+it('opens no paywall over another tab when the answer at the limit is slow', async () => {
+  const { api } = await openCoach(AT_FREE_LIMIT);
+  let respond = (_result: ApiResult<CoachResponse>): void => {};
+  api.askCoach.mockReturnValueOnce(new Promise(resolve => (respond = resolve)));
+  await sendMessage('one more');
+  await openTab('Home');
+
+  await act(async () => respond(SERVER_FAILURE));
+
+  expect(screen.getByText('No scans yet')).toBeOnTheScreen();
+});
+
 it('does not count a distress reply', async () => {
   const { api } = await openCoach();
   api.askCoach.mockResolvedValueOnce(DISTRESS_REPLY);

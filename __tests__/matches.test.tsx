@@ -102,6 +102,17 @@ it('keeps a saved match after a relaunch', async () => {
   expect(listHairstyles()).toEqual(['Style 2']);
 });
 
+it('keeps more than three saved matches open for a free user', async () => {
+  const services = await openMatches();
+  await services.repository.savedMatches.putMany(matches.recommendations);
+
+  await relaunchApp(services);
+  await pressButton('See all matches');
+  await pressControl('radio', 'Saved');
+
+  expect(listHairstyles()).toHaveLength(5);
+});
+
 it('shows a failed save', async () => {
   const { storage } = await openMatches();
   await pressButton('Style 2');

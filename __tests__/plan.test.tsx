@@ -265,7 +265,7 @@ describe('reminder', () => {
   it('opens Plan when its tap launched the app', async () => {
     await renderApp({ reminders: { isLaunchedByPress: true } });
 
-    expect(screen.getByRole('tab', { name: 'Plan' })).toBeSelected();
+    expect(screen.getByRole('button', { name: 'Plan' })).toBeSelected();
   });
 
   it('opens Plan when it is tapped over another screen', async () => {
@@ -274,6 +274,6 @@ describe('reminder', () => {
 
     await act(async () => reminders.pressNotification());
 
-    expect(screen.getByRole('tab', { name: 'Plan' })).toBeSelected();
+    expect(screen.getByRole('button', { name: 'Plan' })).toBeSelected();
   });
 });

@@ -146,7 +146,7 @@ it('builds the plan and opens its tab', async () => {
 
   await pressButton('Build plan');
 
-  expect(screen.getByRole('tab', { name: 'Plan' })).toBeSelected();
+  expect(screen.getByRole('button', { name: 'Plan' })).toBeSelected();
   expect(storage.entries.size).toBeGreaterThan(keyCount);
 });
 

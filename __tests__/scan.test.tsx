@@ -74,7 +74,7 @@ describe('a successful scan', () => {
 
     await pressButton('Back');
 
-    expect(screen.getByRole('tab', { name: 'History' })).toBeSelected();
+    expect(screen.getByRole('button', { name: 'History' })).toBeSelected();
   });
 
   it('sends one request for a double tap', async () => {

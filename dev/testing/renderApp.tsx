@@ -1,6 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
 import { App } from '../../App';
+import { TAB_ROLE } from '../../src/config/accessibility';
 import type { TabParamList } from '../../src/types/navigation';
 import { createTestServices, type TestOptions, type TestServices } from './createTestServices';
 
@@ -38,5 +39,5 @@ export function pressButton(name: string | RegExp): Promise<void> {
 }
 
 export function openTab(name: keyof TabParamList): Promise<void> {
-  return pressControl('tab', name);
+  return pressControl(TAB_ROLE, name);
 }

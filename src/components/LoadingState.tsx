@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { colors, spacing } from '../config/theme';
+import { spacing } from '../config/theme';
+import { Spinner } from './Spinner';
 
 interface LoadingStateProps {
   label: string;
@@ -9,15 +10,12 @@ interface LoadingStateProps {
 
 export function LoadingState({ label }: LoadingStateProps): ReactElement {
   return (
-    <ActivityIndicator
-      aria-label={label}
-      size="large"
-      color={colors.accent}
-      style={styles.spinner}
-    />
+    <View style={styles.container}>
+      <Spinner label={label} size="large" />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  spinner: { flexGrow: 1, padding: spacing.section },
+  container: { flexGrow: 1, justifyContent: 'center', padding: spacing.section },
 });

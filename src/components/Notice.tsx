@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, spacing } from '../config/theme';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { TONE_COLORS, type Tone } from './tones';
@@ -24,6 +25,7 @@ export function Notice({
   children,
 }: NoticeProps): ReactElement {
   const { foreground, surface } = TONE_COLORS[tone];
+  useAnnouncement(tone === 'error' ? message : null);
   return (
     <View
       role={tone === 'error' ? 'alert' : undefined}

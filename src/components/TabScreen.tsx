@@ -43,6 +43,8 @@ export function TabScreen({
       </HeaderBar>
       {isScrollable ? (
         <ScrollView
+          // A sheet in this tree would otherwise lose its first tap to dismissing the keyboard.
+          keyboardShouldPersistTaps="handled"
           contentContainerStyle={[screenStyles.content, { paddingBottom: contentPadding }]}
         >
           {children}

@@ -1,4 +1,4 @@
-import type { MatchSection } from '../types/matches';
+import type { Category, MatchSection } from '../types/matches';
 import type {
   GroomingPreference,
   HairLength,
@@ -17,13 +17,12 @@ export const SECTION_LABELS: Record<MatchSection, string> = {
 };
 
 /** What one item of a section is called. */
-export const SECTION_ITEM_NOUNS: Record<MatchSection, string> = {
+export const SECTION_ITEM_NOUNS: Record<Category, string> = {
   hair: 'hairstyle',
   glasses: 'frame',
   makeup: 'makeup tip',
   beard: 'beard style',
   guide: 'guide',
-  saved: 'saved style',
 };
 
 export const GROOMING_LABELS: Record<GroomingPreference, string> = {

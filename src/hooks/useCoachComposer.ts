@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 
 import { useAppDispatch, useAppStore } from '../store/hooks';
@@ -17,6 +18,7 @@ export interface CoachComposer {
 
 /** Sends questions. A draft that does not reach the conversation stays in the input. */
 export function useCoachComposer(): CoachComposer {
+  const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const store = useAppStore();
   const openPaywall = usePaywall();
@@ -27,12 +29,12 @@ export function useCoachComposer(): CoachComposer {
       const outcome = await dispatch(sendCoachMessage(question));
       if (outcome === 'limitReached' && selectIsPro(store.getState())) {
         dispatch(toastShown({ tone: 'info', title: 'Your messages reset at midnight' }));
-      } else if (outcome === 'limitReached') {
+      } else if (outcome === 'limitReached' && navigation.isFocused()) {
         openPaywall('coach', resumeAction);
       }
       return outcome;
     },
-    [dispatch, openPaywall, store],
+    [dispatch, navigation, openPaywall, store],
   );
 
   const sendQuestion = useCallback(

@@ -8,7 +8,7 @@ const MINUTE_MS = 60_000;
 
 /**
  * Keeps the store's date current. It checks at the start of each minute, which covers midnight
- * and also a change of time zone or clock.
+ * and also a change of the clock.
  */
 export function useDateRollover(): void {
   const dispatch = useAppDispatch();

@@ -6,6 +6,7 @@ import { AppText } from '../components/AppText';
 import { GradientFill } from '../components/GradientFill';
 import { Icon, type IconName } from '../components/Icon';
 import { Touchable } from '../components/Touchable';
+import { TAB_ROLE } from '../config/accessibility';
 import { colors, gradients, radii, sizes, spacing } from '../config/theme';
 import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
 import { useServices } from '../hooks/useServices';
@@ -42,7 +43,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement |
           return (
             <Touchable
               key={key}
-              role="tab"
+              role={TAB_ROLE}
               aria-label={name}
               aria-selected={isActive}
               onPress={() => openTab(name)}

@@ -1,8 +1,9 @@
-import { useCallback, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { STARTER_QUESTIONS } from '../../config/coach';
 import { spacing } from '../../config/theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useConversationScroll } from '../../hooks/useConversationScroll';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectCoachMessagesLeft } from '../../store/selectors/coach';
@@ -42,6 +43,10 @@ export function Conversation({ topic, onSend }: ConversationProps): ReactElement
     newestMessage?.id,
     newestMessage?.role === 'coach' && !showsStarters,
   );
+
+  const [initialMessageId] = useState(newestMessage?.id);
+  const isNewReply = newestMessage?.role === 'coach' && newestMessage.id !== initialMessageId;
+  useAnnouncement(isNewReply ? newestMessage.text : null);
 
   const retryMessage = useCallback(
     (retried: CoachMessage) => onSend({ text: retried.text, topic: retried.topic, retried }),

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { SECTION_ITEM_NOUNS } from '../../config/styleLabels';
 import { colors, opacities, radii, spacing } from '../../config/theme';
 import { usePaywall } from '../../hooks/usePaywall';
-import type { MatchSection } from '../../types/matches';
+import type { Category } from '../../types/matches';
 import type { FaceShape } from '../../types/scan';
 import { formatCount } from '../../utils/format';
 import { AppText } from '../AppText';
@@ -17,16 +17,16 @@ const MAX_TILE_COUNT = 3;
 const TILE_SIZE = 72;
 
 interface LockedMatchesCardProps {
-  section: MatchSection;
+  category: Category;
   lockedCount: number;
   shape: FaceShape;
 }
 
 /** Stands for the locked matches of a section. It receives none of their content. */
 export function LockedMatchesCard(props: LockedMatchesCardProps): ReactElement {
-  const { section, lockedCount, shape } = props;
+  const { category, lockedCount, shape } = props;
   const openPaywall = usePaywall();
-  const title = formatCount(lockedCount, `more ${SECTION_ITEM_NOUNS[section]}`);
+  const title = formatCount(lockedCount, `more ${SECTION_ITEM_NOUNS[category]}`);
   return (
     <Card style={styles.card}>
       <View style={styles.tiles}>

@@ -29,12 +29,14 @@ export function MatchList({ scan, matches, section, onBrowse }: MatchListProps):
   const paddingBottom = useSafeAreaInsets().bottom + spacing.screen;
   const profile = useAppSelector(selectStyleProfile);
   const savedMatches = useAppSelector(selectSavedMatches);
-  const unlockedCount = useAppSelector(selectUnlockedMatchCount);
+  const unlockedCountPerCategory = useAppSelector(selectUnlockedMatchCount);
 
   const isSavedSection = section === 'saved';
   const items = isSavedSection
     ? savedMatches
     : filterMatches(matches.recommendations, section, profile);
+  // A saved match was unlocked when it was saved, and stays so.
+  const unlockedCount = isSavedSection ? items.length : unlockedCountPerCategory;
   const lockedCount = items.length - unlockedCount;
   const stylesToAvoid = matches.stylesToAvoid.filter(({ category }) => category === section);
 
@@ -62,8 +64,12 @@ export function MatchList({ scan, matches, section, onBrowse }: MatchListProps):
       ListFooterComponentStyle={styles.footer}
       ListFooterComponent={
         <>
-          {lockedCount > 0 && (
-            <LockedMatchesCard section={section} lockedCount={lockedCount} shape={scan.faceShape} />
+          {!isSavedSection && lockedCount > 0 && (
+            <LockedMatchesCard
+              category={section}
+              lockedCount={lockedCount}
+              shape={scan.faceShape}
+            />
           )}
           {stylesToAvoid.length > 0 && <StylesToAvoidSection items={stylesToAvoid} />}
         </>

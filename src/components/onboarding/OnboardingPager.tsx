@@ -9,6 +9,7 @@ import {
 } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { TAB_ROLE } from '../../config/accessibility';
 import { ONBOARDING_PANELS } from '../../config/onboardingPanels';
 import { colors, radii, sizes, spacing } from '../../config/theme';
 import { useIsCompactScreen } from '../../hooks/useIsCompactScreen';
@@ -55,7 +56,7 @@ export function OnboardingPager(): ReactElement {
         {ONBOARDING_PANELS.map(({ scene }, index) => (
           <Touchable
             key={scene}
-            role="tab"
+            role={TAB_ROLE}
             aria-label={`Page ${index + 1} of ${ONBOARDING_PANELS.length}`}
             aria-selected={index === pageIndex}
             onPress={() =>

@@ -25,7 +25,7 @@ export function BuildPlanCard(): ReactElement {
         {hasScan ? (
           <Button label="Build my plan" onPress={() => dispatch(buildPlan())} />
         ) : (
-          <Button label="Scan to build a plan" icon="face-recognition" onPress={startScan} />
+          <Button label="Scan to build a plan" icon="camera-outline" onPress={startScan} />
         )}
       </EmptyState>
     </Card>

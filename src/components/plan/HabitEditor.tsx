@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../../config/theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useHabitForm, type HabitForm, type HabitQuestion } from '../../hooks/useHabitForm';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
@@ -95,6 +96,7 @@ export function HabitEditor({ habitId, isVisible, onClose }: HabitEditorProps): 
   ) : (
     <Button label="Save habit" isLoading={isWriting} onPress={form.save} />
   );
+  useAnnouncement(question && `${question.title} ${question.message}`);
 
   return (
     <Sheet
@@ -103,13 +105,7 @@ export function HabitEditor({ habitId, isVisible, onClose }: HabitEditorProps): 
       onDismiss={form.dismiss}
       footer={footer}
     >
-      {question ? (
-        <AppText role="alert" aria-live="polite">
-          {question.message}
-        </AppText>
-      ) : (
-        <EditorFields form={form} />
-      )}
+      {question ? <AppText role="alert">{question.message}</AppText> : <EditorFields form={form} />}
     </Sheet>
   );
 }

@@ -4,6 +4,7 @@ import { StyleSheet, TextInput, View } from 'react-native';
 import { WEEKDAY_LABELS } from '../../config/plan/labels';
 import { MAX_HABIT_TITLE_CODE_UNITS, MAX_HABIT_TITLE_LENGTH } from '../../config/plan/limits';
 import { colors, getMaxFontScale, radii, sizes, spacing, typography } from '../../config/theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { HabitForm } from '../../hooks/useHabitForm';
 import { WEEKDAYS, type Weekday } from '../../types/plan';
 import { formatWeekdays } from '../../utils/habitAgenda';
@@ -16,11 +17,12 @@ interface FieldProps {
 }
 
 function FieldError({ message }: { message: string | undefined }): ReactElement | null {
+  useAnnouncement(message);
   if (!message) {
     return null;
   }
   return (
-    <AppText variant="detail" color="error" role="alert" aria-live="polite">
+    <AppText variant="detail" color="error" role="alert">
       {message}
     </AppText>
   );

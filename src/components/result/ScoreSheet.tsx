@@ -9,9 +9,12 @@ import { formatCount } from '../../utils/format';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { Footnote } from '../Footnote';
+import { IconDisc } from '../IconDisc';
 import type { OverlayProps } from '../Overlay';
 import { Sheet } from '../Sheet';
 import { ScoreRing } from './ScoreRing';
+
+const RING_SIZE = 104;
 
 interface ScoreSheetProps extends Omit<OverlayProps, 'title'> {
   name: ScoreName;
@@ -38,7 +41,12 @@ export function ScoreSheet({
       {...overlayProps}
     >
       <View style={styles.ring}>
-        <ScoreRing score={score} size={104} />
+        {/* Android's blur samples the activity's window, and a sheet has its own. */}
+        {isLocked ? (
+          <IconDisc name="lock" size={RING_SIZE} />
+        ) : (
+          <ScoreRing score={score} size={RING_SIZE} />
+        )}
       </View>
       <View style={styles.text}>
         <AppText variant="cardTitle">What it measures</AppText>

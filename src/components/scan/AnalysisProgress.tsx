@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { ActivityIndicator, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -10,6 +10,7 @@ import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { ScreenFooter } from '../ScreenFooter';
 import { screenStyles } from '../screenStyles';
+import { Spinner } from '../Spinner';
 import { CroppedPhoto } from './CroppedPhoto';
 import { LightSweep } from './LightSweep';
 
@@ -42,7 +43,7 @@ export function AnalysisProgress({ photo, cropRect }: AnalysisProgressProps): Re
             Forehead, cheekbones, jaw and length
           </AppText>
         </View>
-        <ActivityIndicator aria-label="Analyzing" color={colors.accent} />
+        <Spinner label="Analyzing" />
       </ScrollView>
       <ScreenFooter>
         <Button label="Cancel" variant="secondary" onPress={navigation.goBack} />

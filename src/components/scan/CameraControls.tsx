@@ -3,6 +3,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { colors, opacities, radii, sizes, spacing } from '../../config/theme';
 import type { CameraStatus } from '../../hooks/useCameraCapture';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { AppText } from '../AppText';
 import { GradientFill } from '../GradientFill';
 import { IconButton } from '../IconButton';
@@ -24,6 +25,11 @@ export function CameraControls({
   onOpenLibrary,
 }: CameraControlsProps): ReactElement {
   const isBusy = status === 'starting' || status === 'capturing';
+  const guidance =
+    status === 'starting'
+      ? 'Starting the camera…'
+      : 'Arm’s length, eye level, hair\u00A0back,\u00A0glasses\u00A0off';
+  useAnnouncement(guidance);
   return (
     <ScreenFooter>
       {status === 'captureFailed' ? (
@@ -35,10 +41,8 @@ export function CameraControls({
           />
         </View>
       ) : (
-        <AppText variant="label" isCentered aria-live="polite">
-          {status === 'starting'
-            ? 'Starting the camera…'
-            : 'Arm’s length, eye level, hair\u00A0back,\u00A0glasses\u00A0off'}
+        <AppText variant="label" isCentered>
+          {guidance}
         </AppText>
       )}
       <View style={styles.row}>
