@@ -6,7 +6,6 @@ import (
 	"embed"
 	"fmt"
 	"io/fs"
-	"regexp"
 	"slices"
 	"strings"
 
@@ -70,8 +69,8 @@ type ruleFile struct {
 
 // Classifier tests messages against the rules. It is safe for concurrent use.
 type Classifier struct {
-	idioms *regexp.Regexp
-	hedges *regexp.Regexp
+	idioms *expression
+	hedges *expression
 	rules  []*Rule
 	words  []string
 }
@@ -83,7 +82,7 @@ func LoadClassifier() (*Classifier, error) {
 	if err != nil {
 		return nil, err
 	}
-	patternCompiler := &compiler{concepts: lexicon.Concepts, expressions: map[string]*regexp.Regexp{}}
+	patternCompiler := &compiler{concepts: lexicon.Concepts, expressions: map[string]*expression{}}
 	classifier := &Classifier{}
 	if classifier.idioms, err = patternCompiler.compilePattern(strings.Join(lexicon.Idioms, "|")); err != nil {
 		return nil, fmt.Errorf("compile idioms: %w", err)
@@ -138,7 +137,7 @@ func (c *Classifier) FindRule(words []string) *Rule {
 	if plainText := c.hedges.ReplaceAllString(text, " "); plainText != text {
 		text += phraseBreak + c.idioms.ReplaceAllString(plainText, " "+phraseBreak+" ")
 	}
-	message := matcher{text: text, results: map[*regexp.Regexp]bool{}}
+	message := matcher{text: text, results: map[*expression]bool{}}
 	for _, rule := range c.rules {
 		if slices.ContainsFunc(rule.triggers, message.matchesAll) &&
 			!slices.ContainsFunc(rule.exceptions, message.matchesAll) {

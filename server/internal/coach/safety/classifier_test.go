@@ -1,7 +1,7 @@
 package safety
 
 import (
-	"regexp"
+	"math/rand/v2"
 	"strings"
 	"testing"
 
@@ -63,8 +63,23 @@ func TestEveryDistressReplySaysWhereToFindHelp(t *testing.T) {
 	}
 }
 
+func TestPrefilterNeverChangesTheResult(t *testing.T) {
+	compiled, err := compileExpression(` (?:(cut|cure) (my )?(own )*(arm|ear)|\d+ (cal|kcal)|x{2,}) `)
+	require.NoError(t, err)
+	words := strings.Fields("cut cure my own arm ear 500 cal kcal xx other")
+	random := rand.New(rand.NewPCG(1, 2))
+	for range 2000 {
+		text := " "
+		for range 4 {
+			text += words[random.IntN(len(words))] + " "
+		}
+
+		assert.Equal(t, compiled.MatchString(text), compiled.matchesText(text), text)
+	}
+}
+
 func TestUndefinedConceptIsRejected(t *testing.T) {
-	patternCompiler := &compiler{expressions: map[string]*regexp.Regexp{}}
+	patternCompiler := &compiler{expressions: map[string]*expression{}}
 
 	_, err := patternCompiler.compilePattern("<missing> word")
 

@@ -19,13 +19,13 @@ var (
 type compiler struct {
 	concepts map[string][]string
 	// expressions holds one value per distinct pattern, so that a message is tested against it once.
-	expressions map[string]*regexp.Regexp
+	expressions map[string]*expression
 	words       []string
 }
 
-func (c *compiler) compilePattern(pattern string) (*regexp.Regexp, error) {
-	if expression, isCompiled := c.expressions[pattern]; isCompiled {
-		return expression, nil
+func (c *compiler) compilePattern(pattern string) (*expression, error) {
+	if compiled, isCompiled := c.expressions[pattern]; isCompiled {
+		return compiled, nil
 	}
 	source, err := c.expandConcepts(pattern)
 	if err != nil {
@@ -34,12 +34,12 @@ func (c *compiler) compilePattern(pattern string) (*regexp.Regexp, error) {
 	c.words = append(c.words, literalWord.FindAllString(source, -1)...)
 	source = literalWord.ReplaceAllStringFunc(source, language.StemWord)
 	source = strings.ReplaceAll(source, " ~ ", ` (?:\S+ ){0,3}`)
-	expression, err := regexp.Compile(" (?:" + source + ") ")
+	compiled, err := compileExpression(" (?:" + source + ") ")
 	if err != nil {
 		return nil, fmt.Errorf("compile pattern %q: %w", pattern, err)
 	}
-	c.expressions[pattern] = expression
-	return expression, nil
+	c.expressions[pattern] = compiled
+	return compiled, nil
 }
 
 // expandConcepts replaces each concept reference. A concept cannot refer to another concept.
@@ -81,19 +81,19 @@ func (c *compiler) compileConditions(sources []string) ([]condition, error) {
 	return conditions, nil
 }
 
-type condition []*regexp.Regexp
+type condition []*expression
 
 // matcher tests conditions against one message and remembers each expression's result.
 type matcher struct {
 	text    string
-	results map[*regexp.Regexp]bool
+	results map[*expression]bool
 }
 
 func (m matcher) matchesAll(expressions condition) bool {
 	for _, expression := range expressions {
 		isMatch, isTested := m.results[expression]
 		if !isTested {
-			isMatch = expression.MatchString(m.text)
+			isMatch = expression.matchesText(m.text)
 			m.results[expression] = isMatch
 		}
 		if !isMatch {

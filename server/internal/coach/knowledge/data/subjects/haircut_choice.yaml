@@ -15,7 +15,7 @@ answers:
       haircut suits my face; hate my hair; what to do with my hair; bigger change haircut;
       dramatic new haircut; face shape men straight hair ideas; face shape women wavy hair ideas;
       what haircut suits me; what hairstyle would look good on me; hair suit me; best haircut for
-      me; haircut that suits my face; new haircut; hair help; hair tips
+      me; haircut that suits my face; new haircut; hair help; hair tips; what suits me
     matches: hair
     shapeNotes:
       oval: >-
