@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import type { ScanMatches } from '../../types/matches';
-import { FACE_SHAPES, type PhotoWarning } from '../../types/scan';
+import { FACE_SHAPES, type PhotoWarning, type Point } from '../../types/scan';
 import { HAIR_LENGTHS, HAIR_TEXTURES, SKIN_TYPES, STYLE_EXPRESSIONS } from '../../types/settings';
 
 const PHOTO_WARNINGS = [
@@ -18,6 +18,11 @@ function clamp(value: number, maximum: number): number {
   return Math.min(maximum, Math.max(0, value));
 }
 
+function isPoint(value: unknown): boolean {
+  const candidate = value as Partial<Point> | null | undefined;
+  return typeof candidate?.x === 'number' && typeof candidate.y === 'number';
+}
+
 const faceShape = z.enum(FACE_SHAPES);
 const category = z.enum(['hair', 'glasses', 'makeup', 'beard', 'guide']);
 const score = z.number().transform(value => clamp(Math.round(value), 100));
@@ -30,8 +35,11 @@ const scores = z.object({
   cheekbones: score,
 });
 const range = z.object({ low: z.number(), high: z.number() });
-const point = z.object({ x: z.number(), y: z.number() });
-const polyline = z.array(point).min(2);
+// A scan has over 50 points, and an object schema for each would dominate a long history's launch.
+const point = z.custom<Point>(isPoint);
+const polyline = z.custom<Point[]>(
+  value => Array.isArray(value) && value.length >= 2 && value.every(isPoint),
+);
 
 /** The fields that the server's response and a stored scan share. */
 export const measuredFaceSchema = z.object({

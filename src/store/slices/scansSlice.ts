@@ -1,4 +1,4 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, freeze, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { Scan } from '../../types/scan';
 import { userDataDeleted } from '../actions';
@@ -19,7 +19,8 @@ export const scansSlice = createSlice({
   initialState,
   reducers: {
     scansLoaded: (_state, action: PayloadAction<Scan[]>) => ({
-      items: sortNewestFirst(action.payload),
+      // Immer walks every new value in depth unless it is already frozen.
+      items: freeze(sortNewestFirst(action.payload)),
     }),
     scanSaved(state, action: PayloadAction<Scan>) {
       state.items.unshift(action.payload);
