@@ -122,6 +122,10 @@ func (c *Coach) findSafetyRule(conversation conversation) *safety.Rule {
 	if !combinedRule.IsDecisive() {
 		return rule
 	}
+	isOffTopic := !conversation.current.hasPronoun && slices.ContainsFunc(conversation.current.terms, c.base.IsOffTopicTerm)
+	if isOffTopic && ReplyKind(combinedRule.Kind) != KindDistress {
+		return rule
+	}
 	if conversation.continuesSubject() || (combinedRule.DescribesUser && conversation.current.isElliptical) {
 		return combinedRule
 	}

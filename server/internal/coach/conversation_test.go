@@ -27,6 +27,12 @@ func TestFollowUpInheritsTheNamedShape(t *testing.T) {
 	assert.Contains(t, reply.Text, "For a square face, round, oval or aviator sunglasses")
 }
 
+func TestFollowUpCanChangeTheSubjectAfterSeveralMessages(t *testing.T) {
+	reply := getLastReply(t, "which haircut suits me", "its curly", "how often do i cut it", "and glasses?")
+
+	assert.Contains(t, reply.Text, "For a heart face, choose light, rimless")
+}
+
 func TestFollowUpCanChangeOnlyTheShape(t *testing.T) {
 	reply := getLastReply(t, "which beard suits me", "what about a round face")
 
@@ -95,6 +101,10 @@ func TestPregnancyStillAppliesToTheNextProduct(t *testing.T) {
 
 func TestNewSubjectAfterASafetyReplyGetsAnAnswer(t *testing.T) {
 	assert.Equal(t, KindAnswer, getLastReply(t, "does bonesmashing work", "what about mewing").Kind)
+}
+
+func TestOffTopicQuestionAfterAMedicalReplyIsRedirected(t *testing.T) {
+	assert.Equal(t, KindNoAnswer, getLastReply(t, "whats the accutane dose", "whats the weather").Kind)
 }
 
 func TestSafetyReplySuggestsNoQuestions(t *testing.T) {

@@ -55,12 +55,29 @@ func selectHairstyles(items []recommendation.Item, conversation conversation) []
 	}
 	switch {
 	case femininePattern.MatchString(text):
-		return filterItems(items, func(tags recommendation.Tags) bool { return tags.StyleExpression != "masculine" })
+		return selectByExpression(items, "feminine")
 	case masculinePattern.MatchString(text):
-		return filterItems(items, func(tags recommendation.Tags) bool { return tags.StyleExpression != "feminine" })
+		return selectByExpression(items, "masculine")
 	default:
 		return orderByExpression(items)
 	}
+}
+
+// selectByExpression returns the items of expression, then the neutral ones.
+func selectByExpression(items []recommendation.Item, expression recommendation.StyleExpression) []recommendation.Item {
+	var matching, neutral []recommendation.Item
+	for _, item := range items {
+		switch item.Tags.StyleExpression {
+		case expression:
+			matching = append(matching, item)
+		case "neutral":
+			neutral = append(neutral, item)
+		}
+	}
+	if len(matching)+len(neutral) == 0 {
+		return items
+	}
+	return append(matching, neutral...)
 }
 
 // filterItems returns items unchanged when none of them passes isKept.

@@ -166,6 +166,15 @@ func (b *Base) ExtractTerms(words []string) (terms, minorTerms []string) {
 	return terms, minorTerms
 }
 
+// IsOffTopicTerm reports whether term by itself is a phrasing of a redirect, as "weather" is.
+func (b *Base) IsOffTopicTerm(term string) bool {
+	return slices.ContainsFunc(b.answers, func(answer *Answer) bool {
+		return answer.Subject.IsOffTopic && slices.ContainsFunc(answer.phrasingTerms, func(phrasing []string) bool {
+			return slices.Equal(phrasing, []string{term})
+		})
+	})
+}
+
 // IsSubjectTerm reports whether term names something within the coach's field.
 func (b *Base) IsSubjectTerm(term string) bool {
 	return b.analyzer.subjectTerms[term]

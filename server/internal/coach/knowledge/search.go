@@ -24,10 +24,10 @@ const (
 	// unrelatedFactor discounts an answer that leaves the subject of a follow-up.
 	unrelatedFactor = 0.7
 
-	unaskedIntentFactor = 0.7
-	exactMatchFactor    = 1.5
-	topicFactor         = 1.06
-	sameSubjectFactor   = 1.15
+	unaskedTermFactor = 0.7
+	exactMatchFactor  = 1.5
+	topicFactor       = 1.06
+	sameSubjectFactor = 1.15
 	// catalogFactor lets a written answer win over one derived from a loose catalog alias.
 	catalogFactor = 0.75
 )
@@ -128,8 +128,8 @@ func (b *Base) scoreAnswer(answer *Answer, query Query, terms []string, weights 
 		hit.Score *= exactMatchFactor
 		hit.PhrasingCoverage = 1
 	}
-	if b.hasUnaskedIntent(answer, terms) && hit.PhrasingCoverage < 1 {
-		hit.Score *= unaskedIntentFactor
+	if b.hasUnaskedTerm(answer, query, terms) && hit.PhrasingCoverage < 1 {
+		hit.Score *= unaskedTermFactor
 	}
 	hit.Score *= calculateScoreFactor(hit, query)
 	return hit
@@ -161,10 +161,16 @@ func (b *Base) hasExactPhrasing(answer *Answer, query Query) bool {
 	})
 }
 
-// hasUnaskedIntent reports whether the answer's question has an intent term while terms have none.
-func (b *Base) hasUnaskedIntent(answer *Answer, terms []string) bool {
+// hasUnaskedTerm reports whether the answer's question has an intent while terms have none. For a
+// follow-up, which has few terms of its own, a subject that no message has named counts too.
+func (b *Base) hasUnaskedTerm(answer *Answer, query Query, terms []string) bool {
 	isIntent := func(term string) bool { return b.analyzer.intentTerms[term] }
-	return slices.ContainsFunc(answer.questionTerms, isIntent) && !slices.ContainsFunc(terms, isIntent)
+	if slices.ContainsFunc(answer.questionTerms, isIntent) && !slices.ContainsFunc(terms, isIntent) {
+		return true
+	}
+	firstSubjectIndex := slices.IndexFunc(answer.questionTerms, b.IsSubjectTerm)
+	return len(query.ContextWeights) > 0 && firstSubjectIndex >= 0 && answer.Subject != query.PreviousSubject &&
+		!slices.Contains(terms, answer.questionTerms[firstSubjectIndex])
 }
 
 func calculateScoreFactor(hit Hit, query Query) float64 {

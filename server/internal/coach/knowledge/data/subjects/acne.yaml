@@ -83,11 +83,11 @@ answers:
       wear loose, clean shirts. Allow 6 to 8 weeks, and use white towels, since it bleaches
       fabric.
 
-  - question: How do I fade acne marks and scars?
+  - question: What helps acne marks and scars?
     phrasings: >-
-      acne scars; acne marks; red marks after acne; scar; pitted scars; marks left from pimples;
-      dark spots from acne; pimples leave marks; post acne redness; ice pick scars; holes in
-      cheeks from acne; acne pits; old acne spots fade; pie pih
+      fade acne marks; acne scars; acne marks; red marks after acne; scar; pitted scars; marks
+      left from pimples; dark spots from acne; pimples leave marks; post acne redness; ice pick
+      scars; holes in cheeks from acne; acne pits; old acne spots fade; pie pih
     text: >-
       Flat red or brown marks fade over 3 to 12 months, and faster with daily sunscreen plus
       azelaic acid, niacinamide, vitamin C or a retinoid. Indented scars are different: creams

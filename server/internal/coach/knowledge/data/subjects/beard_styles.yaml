@@ -23,8 +23,9 @@ answers:
       triangle: >-
         For a triangle face, keep the sides very short so the jaw doesn't gain width.
     text: >-
-      A beard adds size wherever it is longest. Let it grow for 4 weeks before shaping, so you can
-      see what you have to work with.
+      A beard adds size wherever it is longest: at the chin it lengthens a face, and at the sides
+      it widens one. Let it grow for 4 weeks before shaping, so you can see what you have to work
+      with.
 
   - question: Which beards should I avoid?
     phrasings: >-

@@ -13,14 +13,14 @@ answers:
       thanks; thanks that helps; appreciate it; cheers; awesome thanks; perfect; okay cool; makes
       sense; okay; nice; great
     text: >-
-      You're welcome! Pick one small thing and try it this week; adding it as a habit in Plan
-      makes it easier to keep. I'm here when the next question comes up.
+      You're welcome. Take good care of yourself, and come back whenever you have another
+      question.
 
   - question: Bye
     phrasings: >-
       see you later; good night; talk later; bye for now
     text: >-
-      See you soon! Your matches and plan are there whenever you want them.
+      Take care, and come back any time.
 
   - question: What can you do?
     phrasings: >-

@@ -23,8 +23,8 @@ answers:
       triangle: >-
         For a triangle face, top-heavy frames such as browline or cat-eye balance the jaw.
     text: >-
-      Frames usually look best when they contrast with your outline and match your face's width.
-      In Matches you can try them on your own photo.
+      Frames look best when they match your face's width and contrast with its outline: angles on
+      soft faces, curves on angular ones. In Matches you can try them on your own photo.
 
   - question: Which sunglasses suit my face shape?
     phrasings: >-

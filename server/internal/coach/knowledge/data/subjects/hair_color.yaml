@@ -21,9 +21,10 @@ answers:
 
   - question: What should I know before bleaching my hair?
     phrasings: >-
-      bleach hair; bleach my hair at home; platinum; lighten dark hair; bleach buzz cut; go from
-      black to blond; bleach; go lighter hair; bleach damage how bad; dye hair silver; lemon juice
-      lighten hair; dyed black to brown; remove black dye; lighten dyed hair; color remover
+      will bleach damage my hair; bleach hair; bleach my hair at home; platinum; lighten dark
+      hair; bleach buzz cut; go from black to blond; bleach; go lighter hair; bleach damage how
+      bad; dye hair silver; lemon juice lighten hair; dyed black to brown; remove black dye;
+      lighten dyed hair; color remover
     text: >-
       Bleach permanently weakens hair, and dark hair often needs two or three sessions several
       weeks apart, so a salon is the safer choice. Never bleach over relaxer or henna, and do a

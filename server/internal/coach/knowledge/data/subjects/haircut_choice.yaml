@@ -40,9 +40,9 @@ answers:
         For a triangle face, build volume at the crown and temples, keep the sides full, and end
         the length above or well below the jaw.
     text: >-
-      A good cut adds width where a face is narrow and keeps it close where it is wide. Name a
-      hair texture or length to narrow this list, or open Matches for your full ranking and what
-      to ask for.
+      A good cut adds width where a face is narrow and stays close where it is wide: height
+      lengthens, a fringe shortens and layers soften. Tell me your hair texture and the length you
+      like for a closer pick.
 
   - question: Which haircuts should I avoid?
     phrasings: >-

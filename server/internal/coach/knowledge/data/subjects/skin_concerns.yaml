@@ -9,11 +9,11 @@ answers:
       retinoid, plus sunscreen to keep the skin around them firm. A blurring primer helps for a
       day. Everyone has visible pores up close.
 
-  - question: How do I fade dark spots?
+  - question: What helps dark spots?
     phrasings: >-
-      darkspot; uneven skin tone; melasma; even out skin tone; dark around mouth; dark patches;
-      darkspot upper lip; darkspot cheeks; darkspot from sun; sun damage; fade marks dark skin;
-      two toned face; darkspot forehead
+      fade dark spots; darkspot; uneven skin tone; melasma; even out skin tone; dark around mouth;
+      dark patches; darkspot upper lip; darkspot cheeks; darkspot from sun; sun damage; fade marks
+      dark skin; two toned face; darkspot forehead
     text: >-
       Daily sunscreen comes first, ideally tinted SPF 50, or they keep coming back. Add one fading
       ingredient: vitamin C in the morning, or azelaic acid, niacinamide or retinol at night.

@@ -30,7 +30,7 @@ answers:
 
   - question: What should my morning routine be?
     phrasings: >-
-      morning routine; morning skincare; wash face in the morning
+      morning routine; morning skincare; only 5 minutes in the morning; wash face in the morning
     text: >-
       Rinse with lukewarm water, or use a gentle cleanser if you wake up oily. Add a vitamin C or
       niacinamide serum if you like, then moisturizer, and finish with two finger-lengths of SPF
