@@ -25,14 +25,14 @@ type Limits struct {
 	LargeUploadWait  time.Duration
 }
 
-// DefaultLimits returns limits that hold at most 112 MiB of 2 MiB uploads. The app's photos (1024 px,
+// DefaultLimits returns limits that hold at most 96 MiB of 2 MiB uploads. The app's photos (1024 px,
 // quality 0.7) are small uploads.
 func DefaultLimits() Limits {
 	return Limits{
-		SmallUploadBytes: 384 << 10,
-		SharedBytes:      96 << 20,
-		LargeUploadCount: 8,
-		LargeUploadWait:  15 * time.Second,
+		SmallUploadBytes: 320 << 10,
+		SharedBytes:      64 << 20,
+		LargeUploadCount: 16,
+		LargeUploadWait:  10 * time.Second,
 	}
 }
 
