@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
@@ -31,6 +32,12 @@ export async function openPreview(page: Page, options: OpenPreviewOptions = {}):
     .map(scan => scan.thumbnailPath);
   const thumbnailUri = `data:image/jpeg;base64,${readFileSync(PORTRAIT_PATH, 'base64')}`;
 
+  // The server counts per install and day, so each test is its own install.
+  const data = options.data && {
+    ...options.data,
+    settings: { installId: randomUUID(), ...options.data.settings },
+  };
+
   // Metro would reload the page in mid-test when a source file changes.
   await page.routeWebSocket(/\/(hot|message)$/, () => {});
   await emulateSafeArea(page);
@@ -44,7 +51,7 @@ export async function openPreview(page: Page, options: OpenPreviewOptions = {}):
         setup.thumbnailPaths.forEach(key => localStorage.setItem(key, setup.thumbnailUri));
       }
     },
-    { options, thumbnailPaths, thumbnailUri },
+    { options: { ...options, data }, thumbnailPaths, thumbnailUri },
   );
   await page.goto('/');
   await page.getByRole('heading').first().waitFor();

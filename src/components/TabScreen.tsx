@@ -1,4 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -29,6 +30,8 @@ export function TabScreen({
 }: TabScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
   const { contentPadding } = useTabBarLayout();
+  const scrollRef = useRef<ScrollView>(null);
+  useScrollToTop(scrollRef);
   return (
     <View style={[screenStyles.root, { paddingTop: insets.top }]}>
       <HeaderBar style={styles.header}>
@@ -43,6 +46,7 @@ export function TabScreen({
       </HeaderBar>
       {isScrollable ? (
         <ScrollView
+          ref={scrollRef}
           // A sheet in this tree would otherwise lose its first tap to dismissing the keyboard.
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[screenStyles.content, { paddingBottom: contentPadding }]}

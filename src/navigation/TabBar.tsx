@@ -28,8 +28,10 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement |
     return null;
   }
 
-  function openTab(name: string): void {
+  function openTab(key: string, name: string): void {
     haptics.trigger('light');
+    // `useScrollToTop` listens for this event on the active tab.
+    navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
     navigation.navigate(name);
   }
 
@@ -46,7 +48,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactElement |
               role={TAB_ROLE}
               aria-label={name}
               aria-selected={isActive}
-              onPress={() => openTab(name)}
+              onPress={() => openTab(key, name)}
               style={[styles.tab, isActive && styles.activeTab]}
             >
               <Icon

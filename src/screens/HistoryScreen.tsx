@@ -1,5 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
-import { useCallback, useState, type ReactElement } from 'react';
+import { useNavigation, useScrollToTop } from '@react-navigation/native';
+import { useCallback, useRef, useState, type ReactElement } from 'react';
 import { FlatList, type ListRenderItemInfo } from 'react-native';
 
 import { AppText } from '../components/AppText';
@@ -25,6 +25,8 @@ export function HistoryScreen(): ReactElement {
   const scans = useAppSelector(selectScans);
   const { isSelecting, firstScan, toggleSelecting, toggleScan } = useCompareSelection();
   const [scanToDelete, setScanToDelete] = useState<Scan | null>(null);
+  const listRef = useRef<FlatList<Scan>>(null);
+  useScrollToTop(listRef);
 
   const openResult = useCallback(
     (scan: Scan) => navigation.navigate('Result', { scanId: scan.id }),
@@ -70,6 +72,7 @@ export function HistoryScreen(): ReactElement {
       }
     >
       <FlatList
+        ref={listRef}
         data={scans}
         renderItem={renderRow}
         initialNumToRender={7}

@@ -17,13 +17,16 @@ import { PLAN_DISCLAIMER } from '../config/plan/labels';
 import { useHabitEditor } from '../hooks/useHabitEditor';
 import { useAppSelector } from '../store/hooks';
 import { selectHasHabits } from '../store/selectors/habits';
-import { selectPlanInputs } from '../store/selectors/plan';
+import { selectPlanInputs, selectPrograms } from '../store/selectors/plan';
 import { selectAllHabits } from '../store/slices/planSlice';
 
 export function PlanScreen(): ReactElement {
   const inputs = useAppSelector(selectPlanInputs);
   const hasHabits = useAppSelector(selectHasHabits);
   const hasHistory = useAppSelector(state => selectAllHabits(state).length > 0);
+  const hasStartedProgram = useAppSelector(state =>
+    selectPrograms(state).some(program => program.completedDayCount > 0),
+  );
   const { editor, openEditor, closeEditor } = useHabitEditor();
 
   return (
@@ -40,10 +43,12 @@ export function PlanScreen(): ReactElement {
         <NoHabitsCard onAdd={() => openEditor()} />
       )}
       {inputs && <PlanFocusCard inputs={inputs} />}
+      {/* A started program is opened daily, so it moves above the reference sections. */}
+      {inputs && hasStartedProgram && <ProgramsSection />}
       {inputs && <RoutineSection inputs={inputs} />}
       {hasHistory && !inputs && <BuildPlanCard />}
       <SuggestionsSection />
-      {inputs && <ProgramsSection />}
+      {inputs && !hasStartedProgram && <ProgramsSection />}
       <Footnote icon="information-outline" text={PLAN_DISCLAIMER} />
       {editor && (
         <HabitEditor
