@@ -130,7 +130,11 @@ func predictHeldOut(folds []fold) predictions {
 		otherFolds := slices.Concat(folds[:index], folds[index+1:])
 		current.coefficients.Classifier.RetakeDifferences = listRetakeDifferences(otherFolds)
 		for _, member := range current.heldOut {
-			predicted[member] = analysis.Interpret(member.extraction, current.coefficients)
+			extraction := member.extraction
+			if current.coefficients.IsNearBoundary(extraction.Features) {
+				extraction = member.refined
+			}
+			predicted[member] = analysis.Interpret(extraction, current.coefficients)
 		}
 	}
 	return predicted

@@ -69,7 +69,7 @@ func listDetectionFigures(samples sampleSet) []figure {
 
 func listAccuracyFigures(samples sampleSet, predicted predictions) []figure {
 	return slices.Concat(
-		listMeasurementFigures(samples.selectNeutral(), predicted),
+		listMeasurementFigures(samples, predicted),
 		listShapeFigures(samples, predicted),
 		listConsistencyFigures(samples.selectPortraits(), predicted),
 		listRepeatabilityFigures(samples, predicted),
@@ -78,7 +78,8 @@ func listAccuracyFigures(samples sampleSet, predicted predictions) []figure {
 	)
 }
 
-func listMeasurementFigures(neutral sampleSet, predicted predictions) []figure {
+func listMeasurementFigures(samples sampleSet, predicted predictions) []figure {
+	neutral := samples.selectNeutral()
 	var figures []figure
 	for index, name := range []string{"faceLengthToWidth", "foreheadToJaw", "cheekboneToJaw", "jawAngleDeg"} {
 		figures = append(figures, figure{name + ": mean error, %", 100 * calculateMean(neutral, func(x *sample) float64 {
@@ -87,7 +88,12 @@ func listMeasurementFigures(neutral sampleSet, predicted predictions) []figure {
 			return math.Abs(actual/math.Exp(x.template.calculateLogMeasurements()[index]) - 1)
 		})})
 	}
-	return figures
+	stretched := samples.pairWithNeutral(func(x *sample) bool { return x.variation == stretchedVariation })
+	return append(figures, figure{"share of a stretch that faceLengthToWidth follows, %", 100 * calculateMean(stretched, func(p pair) float64 {
+		first, second := predicted[p.first].Profile.Measurements, predicted[p.second].Profile.Measurements
+		expected := p.second.template.calculateLogMeasurements()[0] - p.first.template.calculateLogMeasurements()[0]
+		return math.Log(second.FaceLengthToWidth/first.FaceLengthToWidth) / expected
+	})})
 }
 
 func listShapeFigures(samples sampleSet, predicted predictions) []figure {

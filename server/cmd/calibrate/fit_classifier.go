@@ -12,8 +12,10 @@ import (
 )
 
 const (
-	// definedShapeShare is the share of all portraits that Diamond and Triangle each receive.
-	definedShapeShare = 0.03
+	// The shares of all portraits that the two defined shapes receive. Triangle's is smaller,
+	// because nearly all of it falls on the studio's people.
+	diamondShare  = 0.036
+	triangleShare = 0.03
 	// Among ordinary people, the share of each learned shape is kept within these bounds.
 	minShapeShare = 0.03
 	maxShapeShare = 0.28
@@ -97,12 +99,12 @@ func calculateWithinClassCovariance(vectors *space, classes []sampleSet) *mat.Sy
 }
 
 func setDefinedShapeOffsets(classifier *estimator.Classifier, portraits []estimator.Evidence) {
-	for _, index := range []int{estimator.DiamondIndex, estimator.TriangleIndex} {
+	for index, share := range map[int]float64{estimator.DiamondIndex: diamondShare, estimator.TriangleIndex: triangleShare} {
 		margins := mapSlice(portraits, func(evidence estimator.Evidence) float64 {
 			logits := classifier.CalculateLogits(evidence)
 			return logits[index] - slices.Max(logits[:estimator.LearnedShapeCount])
 		})
-		classifier.Offsets[index] = -calculateQuantile(margins, 1-definedShapeShare)
+		classifier.Offsets[index] = -calculateQuantile(margins, 1-share)
 	}
 }
 

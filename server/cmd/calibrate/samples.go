@@ -29,9 +29,9 @@ type sample struct {
 	// variation is empty for an unchanged photo.
 	variation     string
 	isPhotometric bool
-	// extraction is valid if refusal is nil.
-	extraction analysis.Extraction
-	refusal    error
+	// The extractions are valid if refusal is nil. The fit uses the first, as most scans do.
+	extraction, refined analysis.Extraction
+	refusal             error
 }
 
 // pair is two samples of one person.
@@ -168,7 +168,10 @@ func extractRecord(ctx context.Context, extractor *analysis.Extractor, directory
 // extract stores the features or the refusal. It fails on any other error, such as a corrupt file.
 func (s *sample) extract(ctx context.Context, extractor *analysis.Extractor, photo []byte) error {
 	var err error
-	s.extraction, err = extractor.Extract(ctx, photo)
+	s.refined, err = extractor.Extract(ctx, photo, func(first analysis.Extraction) bool {
+		s.extraction = first
+		return true
+	})
 	if isQualityError(err) || errors.Is(err, analysis.ErrNoFace) || errors.Is(err, analysis.ErrMultipleFaces) {
 		s.refusal = err
 		return nil

@@ -29,6 +29,7 @@ func listVariations() []variation {
 		{"color cast", castColor, true},
 		{"blurred", blur, true},
 		{"glasses", drawGlasses, false},
+		{"fringe", drawFringe, false},
 		{"beard", drawBeard, false},
 	}
 }
@@ -108,6 +109,20 @@ func drawBeard(photo image.Image, points template, random *rand.Rand) image.Imag
 		depth := position.Y - (mouth.Y - 0.2 - 0.3*square(square(position.X)))
 		if isInFace && !isOnLips && random.Float64() < density*min(depth/0.15, 1) {
 			return 0.25
+		}
+		return 1
+	})
+}
+
+// drawFringe adds strands of dark hair from the hairline to just above the brows.
+func drawFringe(photo image.Image, points template, random *rand.Rand) image.Image {
+	hairlineY, endY := points.toFaceUnits(points[hairline]).Y, drawUniform(random, -0.65, -0.4)
+	gain, slant := drawUniform(random, 0.15, 0.45), drawUniform(random, -0.15, 0.15)
+	return darkenFace(photo, points, func(position r2.Vec) float64 {
+		strand := math.Sin(90*position.X) * math.Sin(23*position.X)
+		isOnHead := square(position.X/1.1)+square(position.Y/(hairlineY-0.15)) < 1
+		if isOnHead && position.Y < endY+slant*position.X+0.05*strand {
+			return gain * (1 + 0.3*strand)
 		}
 		return 1
 	})

@@ -12,9 +12,14 @@ import (
 	"ovalo.app/server/internal/facemodel"
 )
 
-// warnedNoiseScale widens the retake noise when a warning concerns the outline, which lowers the
-// confidence. Photos from different days vary about this much more than those from one session.
-const warnedNoiseScale = 1.8
+// Scales of the calibration's retake differences, from which the confidence follows.
+const (
+	// usualNoiseScale is below 1 because every calibration retake changed the expression, and a
+	// user's retake often does not.
+	usualNoiseScale = 0.85
+	// warnedNoiseScale applies when a warning concerns the outline. It is a chosen value, not a fitted one.
+	warnedNoiseScale = 1.6
+)
 
 // Analyzer is safe for concurrent use. Each call runs on one thread, and is deterministic.
 type Analyzer struct {
@@ -50,7 +55,9 @@ func (a *Analyzer) ModelVersion() string {
 // Analyze measures the face in a JPEG. It returns ErrInvalidImage, ErrImageTooLarge, ErrNoFace,
 // ErrMultipleFaces or a *QualityError for the photo, and ctx.Err() if ctx is done before a stage.
 func (a *Analyzer) Analyze(ctx context.Context, photo []byte) (Result, error) {
-	extraction, err := a.extractor.Extract(ctx, photo)
+	extraction, err := a.extractor.Extract(ctx, photo, func(first Extraction) bool {
+		return a.coefficients.IsNearBoundary(first.Features)
+	})
 	if err != nil {
 		return Result{}, err
 	}
@@ -80,5 +87,5 @@ func selectNoiseScale(warnings []Warning) float64 {
 			return warnedNoiseScale
 		}
 	}
-	return 1
+	return usualNoiseScale
 }

@@ -22,6 +22,8 @@ const (
 	StageDetect  Stage = "detect"
 	StageMesh    Stage = "mesh"
 	StageMeasure Stage = "measure"
+	// StageRefine runs only for a face near the boundary between two shapes.
+	StageRefine Stage = "refine"
 )
 
 // StageObserver receives the duration of each stage that completes. It is called concurrently.
@@ -53,8 +55,9 @@ func NewExtractor(models *facemodel.Models, observers ...StageObserver) (*Extrac
 	return &Extractor{canonical: canonical, locator: locator.New(models, canonical), observers: observers}, nil
 }
 
-// Extract returns the same errors as Analyzer.Analyze.
-func (e *Extractor) Extract(ctx context.Context, photo []byte) (Extraction, error) {
+// Extract returns the same errors as Analyzer.Analyze. It offers its first extraction to
+// shouldRefine, and returns a slower, steadier one if that reports true.
+func (e *Extractor) Extract(ctx context.Context, photo []byte, shouldRefine func(Extraction) bool) (Extraction, error) {
 	if err := ctx.Err(); err != nil {
 		return Extraction{}, err
 	}
@@ -71,14 +74,34 @@ func (e *Extractor) Extract(ctx context.Context, photo []byte) (Extraction, erro
 	}
 	e.reportStage(StageDetect, located.DetectorDuration)
 	e.reportStage(StageMesh, located.MeshDuration)
-	switch len(located.Faces) {
-	case 0:
+	if len(located.Faces) == 0 {
 		return Extraction{}, e.explainMissingFace(located.Unconfirmed)
-	case 1:
-		return e.measureFace(image, located.Faces[0])
-	default:
+	}
+	if len(located.Faces) > 1 {
 		return Extraction{}, ErrMultipleFaces
 	}
+
+	startTime = time.Now()
+	extraction, err := e.measureFace(image, located.Faces[0])
+	if err != nil {
+		return Extraction{}, err
+	}
+	e.reportStage(StageMeasure, time.Since(startTime))
+	if err := checkQuality(extraction); err != nil {
+		return Extraction{}, err
+	}
+	if !shouldRefine(extraction) {
+		return extraction, nil
+	}
+
+	startTime = time.Now()
+	refined, err := e.locator.RefineFace(ctx, image, located.Faces[0])
+	if err != nil {
+		return Extraction{}, err
+	}
+	extraction, err = e.measureFace(image, refined)
+	e.reportStage(StageRefine, time.Since(startTime))
+	return extraction, err
 }
 
 // explainMissingFace tells a face in profile, which the mesh model does not confirm, from no face.
@@ -96,7 +119,6 @@ func (e *Extractor) explainMissingFace(unconfirmed []locator.Face) error {
 }
 
 func (e *Extractor) measureFace(image *raster.Image, found locator.Face) (Extraction, error) {
-	defer func(startTime time.Time) { e.reportStage(StageMeasure, time.Since(startTime)) }(time.Now())
 	aligned, pose, err := e.canonical.Align(found.Mesh)
 	if err != nil {
 		return Extraction{}, err
@@ -105,17 +127,13 @@ func (e *Extractor) measureFace(image *raster.Image, found locator.Face) (Extrac
 	if err != nil {
 		return Extraction{}, err
 	}
-	extraction := Extraction{
+	return Extraction{
 		Features: estimator.NewFeatures(aligned, e.canonical.Mirror(aligned, 0), pose, found.FeatureMap, statistics),
 		Mesh:     found.Mesh,
 		Width:    image.Width,
 		Height:   image.Height,
 		Pose:     pose,
-	}
-	if err := checkQuality(extraction); err != nil {
-		return Extraction{}, err
-	}
-	return extraction, nil
+	}, nil
 }
 
 func (e *Extractor) reportStage(stage Stage, duration time.Duration) {

@@ -127,14 +127,20 @@ func (c *Classifier) Classify(evidence Evidence, noiseScale float64) face.Profil
 	floats.ArgsortStable(logits[:], ascending[:])
 	first, second := ascending[ShapeCount-1], ascending[ShapeCount-2]
 
+	shares := c.simulateRetakes(evidence, noiseScale)
+	closeness := 1 - max(shares[first]-shares[second], 0)
+	confidence := max(maxConfidence*shares[first]-tiePenalty*closeness*closeness, 0)
+	shapes := ListShapes()
+	return face.Profile{Shape: shapes[first], SecondShape: shapes[second], Confidence: scalar.Round(confidence, 2)}
+}
+
+// simulateRetakes returns the share of each shape after adding, and subtracting, each retake difference.
+func (c *Classifier) simulateRetakes(evidence Evidence, noiseScale float64) [ShapeCount]float64 {
 	var shares [ShapeCount]float64
 	for _, difference := range c.RetakeDifferences {
 		for _, scale := range []float64{noiseScale, -noiseScale} {
 			shares[c.FindShapeIndex(evidence.AddScaled(scale, difference))] += 0.5 / float64(len(c.RetakeDifferences))
 		}
 	}
-	closeness := 1 - max(shares[first]-shares[second], 0)
-	confidence := max(maxConfidence*shares[first]-tiePenalty*closeness*closeness, 0)
-	shapes := ListShapes()
-	return face.Profile{Shape: shapes[first], SecondShape: shapes[second], Confidence: scalar.Round(confidence, 2)}
+	return shares
 }

@@ -78,14 +78,22 @@ func (c *Coefficients) PredictEvidence(features Features) Evidence {
 	return evidence
 }
 
-// EstimateProfile measures and classifies a face. noiseScale multiplies the retake noise from
-// which the confidence follows; it is 1 for a photo without problems.
+// EstimateProfile measures and classifies a face. noiseScale multiplies the retake differences
+// from which the confidence follows.
 func (c *Coefficients) EstimateProfile(features Features, noiseScale float64) face.Profile {
 	evidence := c.PredictEvidence(features)
 	profile := c.Classifier.Classify(evidence, noiseScale)
 	profile.Measurements = NewMeasurements(evidence.LogMeasurements)
 	profile.TypicalRanges = c.TypicalRanges
 	return profile
+}
+
+// IsNearBoundary reports whether the mesh model's own noise could change the shape.
+func (c *Coefficients) IsNearBoundary(features Features) bool {
+	// That noise is about a fifth of a retake's.
+	const modelNoiseScale, minStableShare = 0.2, 0.92
+	evidence := c.PredictEvidence(features)
+	return c.Classifier.simulateRetakes(evidence, modelNoiseScale)[c.Classifier.FindShapeIndex(evidence)] < minStableShare
 }
 
 // IsSmiling reports whether the face is closer to a smile than to a neutral expression.

@@ -43,8 +43,8 @@ func NewFeatures(aligned, mirrored *mesh.Mesh, pose mesh.Pose, featureMap []floa
 	}
 	features.Shape = append(features.Shape, featureMap...)
 
-	// The left eye (4 points), brow (3), nostril (2) and half of the mouth (3).
-	for _, index := range []int{33, 133, 159, 145, 70, 105, 107, 129, 98, 61, 40, 91} {
+	// The left eye (4 points), brow (3) and nostril (2). The mouth is left out, as smiles are often one-sided.
+	for _, index := range []int{33, 133, 159, 145, 70, 105, 107, 129, 98} {
 		features.Asymmetry = append(features.Asymmetry,
 			aligned[index].X-symmetric[index].X, aligned[index].Y-symmetric[index].Y)
 	}

@@ -14,7 +14,7 @@ const (
 	typicalScore = 73
 	scoreRange   = 26
 	// asymmetryFloorCm is about the mesh's own error, below which asymmetry cannot be measured.
-	asymmetryFloorCm = 0.04
+	asymmetryFloorCm = 0.03
 	// Potential moves a score this share of the way to 100: Skin Quality for skin care, and Jawline
 	// and Cheekbones for what a haircut, beard line or makeup can do for their definition.
 	skinCareShare = 0.5
@@ -52,7 +52,7 @@ func (s *Scorer) MeasureTraits(features Features) Traits {
 	floats.AddScaledTo(asymmetry, features.Asymmetry, -features.YawDeg, s.AsymmetryPerYawDeg)
 	rootMeanSquare := floats.Norm(asymmetry, 2) / math.Sqrt(float64(len(asymmetry)))
 	return Traits{
-		symmetryTrait:       -math.Log(rootMeanSquare + asymmetryFloorCm),
+		symmetryTrait:       -math.Log(math.Hypot(rootMeanSquare, asymmetryFloorCm)),
 		skinTrait:           -s.SkinUnevenness.Predict(features.ListSkinTerms()),
 		monochromeSkinTrait: -s.MonochromeSkinUnevenness.Predict(features.ListMonochromeSkinTerms()),
 		jawlineTrait:        s.Jawline.Predict(features.Shape),
@@ -63,7 +63,7 @@ func (s *Scorer) MeasureTraits(features Features) Traits {
 // CalculateScores returns the six scores.
 func (s *Scorer) CalculateScores(features Features) face.Scores {
 	// The points per standard deviation are fewer for the traits that a retake changes more.
-	pointsPerSpread := Traits{symmetryTrait: 7.7, skinTrait: 9, monochromeSkinTrait: 9, jawlineTrait: 11, cheekbonesTrait: 11.5}
+	pointsPerSpread := Traits{symmetryTrait: 8.6, skinTrait: 9, monochromeSkinTrait: 9, jawlineTrait: 11, cheekbonesTrait: 11.5}
 	var scores [traitCount]int
 	for index, trait := range s.MeasureTraits(features) {
 		points := pointsPerSpread[index] * s.TraitScales[index].Standardize(trait)

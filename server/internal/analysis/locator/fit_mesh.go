@@ -60,18 +60,36 @@ func (s *search) fitMesh(ctx context.Context, crop raster.Frame) (Face, error) {
 		if passCount == 1 {
 			previous = current
 		}
-		fitted := Face{
-			Mesh:          mesh.Average(previous.points, current.points),
-			PresenceLogit: (previous.prediction.PresenceLogit + current.prediction.PresenceLogit) / 2,
-		}
+		fitted := averagePasses(previous, current)
 		hasConverged := passCount >= minPassCount && measureCropChange(previous.crop, crop) < cropTolerance
 		if hasConverged || passCount == maxPassCount || fitted.PresenceLogit < minCandidateLogit {
-			fitted.FeatureMap = averageFeatureMaps(previous.prediction.FeatureMap, current.prediction.FeatureMap)
 			return fitted, nil
 		}
-		canonicalCrop := raster.NewSquareFrame(r2.Vec{Y: cropCenterYCm}, r2.Vec{X: cropSideCm})
-		previous, crop = current, s.canonical.FitSimilarity(fitted.Mesh).MapFrame(canonicalCrop)
+		previous, crop = current, s.calculateCrop(fitted.Mesh, 1)
 	}
+}
+
+// RefineFace fits a face again from four more passes, direct and mirrored at two crop sizes. The
+// average has less of the model's own noise.
+func (l *Locator) RefineFace(ctx context.Context, photo *raster.Image, found Face) (Face, error) {
+	s := search{Locator: l, image: photo, input: l.inputs.Get().(*inputBuffer)}
+	defer l.inputs.Put(s.input)
+	var passes []pass
+	for _, scale := range []float64{0.985, 1.015} {
+		for _, isMirrored := range []bool{false, true} {
+			current, err := s.runPass(ctx, l.calculateCrop(found.Mesh, scale), isMirrored)
+			if err != nil {
+				return Face{}, err
+			}
+			passes = append(passes, current)
+		}
+	}
+	return averagePasses(passes...), nil
+}
+
+func (l *Locator) calculateCrop(points *mesh.Mesh, scale float64) raster.Frame {
+	canonicalCrop := raster.NewSquareFrame(r2.Vec{Y: cropCenterYCm}, r2.Vec{X: scale * cropSideCm})
+	return l.canonical.FitSimilarity(points).MapFrame(canonicalCrop)
 }
 
 func (s *search) runPass(ctx context.Context, crop raster.Frame, isMirrored bool) (pass, error) {
@@ -105,10 +123,17 @@ func (s *search) calculateFaceGain(crop raster.Frame) float64 {
 	return min(targetFaceLuma*float64(len(samples))/lumaSum, maxGain)
 }
 
-func averageFeatureMaps(first, second []float32) []float64 {
-	average := make([]float64, len(first))
-	for index := range average {
-		average[index] = float64(first[index]+second[index]) / 2
+func averagePasses(passes ...pass) Face {
+	weight := 1 / float64(len(passes))
+	average := Face{Mesh: &mesh.Mesh{}, FeatureMap: make([]float64, facemodel.FeatureMapLength)}
+	for _, current := range passes {
+		average.PresenceLogit += weight * current.prediction.PresenceLogit
+		for index, point := range current.points {
+			average.Mesh[index] = r3.Add(average.Mesh[index], r3.Scale(weight, point))
+		}
+		for index, value := range current.prediction.FeatureMap {
+			average.FeatureMap[index] += weight * float64(value)
+		}
 	}
 	return average
 }

@@ -19,8 +19,10 @@ import (
 const (
 	// viewScale leaves a margin around the image, without which the detectors miss close-ups.
 	viewScale = 1.15
-	// minPresenceLogit lies between pets and objects (up to 8) and portraits (14 and more).
-	minPresenceLogit = 11
+	// Portraits have a presence logit of 14 or more, and mostly over 20. A pet can come
+	// close, but without a confident detection.
+	minPresenceLogit           = 11
+	minUnassistedPresenceLogit = 16
 	// confidentDetectorLogit is reached by upright faces, and not by pets or inverted faces.
 	confidentDetectorLogit = 1.5
 	// backgroundSizeRatio is the size, relative to the main face, below which a face is ignored.
@@ -30,6 +32,8 @@ const (
 	minShortRangeSizeRatio = 0.14
 	// maxCandidateCount bounds the mesh passes per detector run.
 	maxCandidateCount = 4
+	// minBrightestLuma is the level to which the brightest area of a detector's input is raised.
+	minBrightestLuma = 0.55
 	// maxGain bounds the brightening of a model's input.
 	maxGain = 6
 )
@@ -37,7 +41,7 @@ const (
 // Face is a face candidate with its mesh, in image pixels.
 type Face struct {
 	Mesh *mesh.Mesh
-	// FeatureMap is the mean of the mesh model's feature maps for a direct and a mirrored crop.
+	// FeatureMap is the mean of the mesh model's feature maps over direct and mirrored crops.
 	FeatureMap    []float64
 	PresenceLogit float64
 	DetectorLogit float64
@@ -46,6 +50,11 @@ type Face struct {
 // Height returns the distance from the top of the mesh to the chin, in pixels.
 func (f Face) Height() float64 {
 	return f.Mesh.MeasureDistance(mesh.ForeheadTop, mesh.Chin)
+}
+
+func (f Face) isConfirmed() bool {
+	return f.PresenceLogit >= minUnassistedPresenceLogit ||
+		(f.PresenceLogit >= minPresenceLogit && f.DetectorLogit >= confidentDetectorLogit)
 }
 
 // Result lists what an image contains.
@@ -68,7 +77,7 @@ type Locator struct {
 // inputBuffer is large enough for the input of every model.
 type inputBuffer [3 * facemodel.MeshInputSide * facemodel.MeshInputSide]float32
 
-// search is the state of one call to FindFaces.
+// search is the state of one call to FindFaces or RefineFace.
 type search struct {
 	*Locator
 	image  *raster.Image
@@ -144,7 +153,7 @@ func (s *search) addFaces(ctx context.Context, faces []Face, detector *facemodel
 		switch {
 		case containsFaceAt(faces, candidate.Mesh.Project(mesh.NoseTip)):
 			// The mesh converged on a face that is already listed.
-		case candidate.PresenceLogit >= minPresenceLogit:
+		case candidate.isConfirmed():
 			faces = append(faces, candidate)
 		case candidate.DetectorLogit >= confidentDetectorLogit:
 			s.result.Unconfirmed = append(s.result.Unconfirmed, candidate)
@@ -159,11 +168,11 @@ func (s *search) detect(ctx context.Context, detector *facemodel.Detector, view 
 		return nil, err
 	}
 	defer addElapsedTime(&s.result.DetectorDuration, time.Now())
-	// Stretching the brightest area to white lets a dark photo be refused as dark, not as empty.
+	// Brightening lets a dark photo be refused as dark, not as empty.
 	brightest := slices.Max(s.image.SampleLuma(view, image.Pt(32, 32)))
 	side := detector.InputSide()
 	input := s.input[:3*side*side]
-	s.image.SampleRGB(view, image.Pt(side, side), min(1/float64(brightest), maxGain), input)
+	s.image.SampleRGB(view, image.Pt(side, side), min(max(minBrightestLuma/float64(brightest), 1), maxGain), input)
 	return detector.Detect(input)
 }
 

@@ -23,7 +23,7 @@ const (
 	minBareForeheadShare  = 0.8
 	foreheadLumaOffset    = 0.1
 	maxForeheadDifference = 0.5
-	// A pixel of the chin is covered if it differs from the bridge of the nose by more than either of these.
+	// A pixel of the chin is covered if it differs from bare skin by more than either of these.
 	maxChinLumaDifference    = 0.6
 	maxChinRednessDifference = 0.2
 )
@@ -71,7 +71,7 @@ func Measure(photo *raster.Image, canonical *mesh.Canonical, points *mesh.Mesh) 
 		{r2.NewBox(-3, -8.2, 3, -5.7), samplesPerCm},
 		{r2.NewBox(-4, 6.4, 4, 8), coarseSamplesPerCm},
 		{r2.NewBox(-4, -4, 4, 6), coarseSamplesPerCm},
-		{r2.NewBox(-0.5, -2.6, 0.5, -0.6), samplesPerCm},
+		{r2.NewBox(-0.5, -4.2, 0.5, -1.8), samplesPerCm},
 	}
 	patches := make([]patch, len(regions))
 	for index, sampled := range regions {
@@ -84,12 +84,15 @@ func Measure(photo *raster.Image, canonical *mesh.Canonical, points *mesh.Mesh) 
 	leftCheek, rightCheek, forehead, chin, center, noseBridge := patches[0], patches[1], patches[2], patches[3], patches[4], patches[5]
 
 	statistics := Statistics{
-		Luma:             estimateMedian(slices.Concat(leftCheek.luma.values, rightCheek.luma.values)),
-		Redness:          estimateMedian(slices.Concat(leftCheek.redness.values, rightCheek.redness.values)),
-		Yellowness:       estimateMedian(slices.Concat(leftCheek.yellowness.values, rightCheek.yellowness.values)),
-		Colorfulness:     measureColorfulness(center),
-		CoveredChinShare: measureCoveredShare(chin, noseBridge),
+		Luma:         estimateMedian(slices.Concat(leftCheek.luma.values, rightCheek.luma.values)),
+		Redness:      estimateMedian(slices.Concat(leftCheek.redness.values, rightCheek.redness.values)),
+		Yellowness:   estimateMedian(slices.Concat(leftCheek.yellowness.values, rightCheek.yellowness.values)),
+		Colorfulness: measureColorfulness(center),
 	}
+	// A mask also covers the cheeks, and a hat shades the bridge of the nose, so each is a reference.
+	statistics.CoveredChinShare = max(
+		measureCoveredShare(chin, statistics.Luma, statistics.Redness),
+		measureCoveredShare(chin, estimateMedian(noseBridge.luma.values), estimateMedian(noseBridge.redness.values)))
 	barePatches := []patch{leftCheek, rightCheek}
 	if isBareForehead(forehead, statistics.Luma) {
 		barePatches = append(barePatches, forehead)
@@ -122,16 +125,14 @@ func measureColorfulness(center patch) float64 {
 	return stat.StdDev(floats.AddScaledTo(make([]float64, len(luma)), redness, -slope, luma), nil)
 }
 
-// measureCoveredShare compares with the bridge of the nose, which no beard or mask covers.
-func measureCoveredShare(chin, noseBridge patch) float64 {
-	luma, redness := estimateMedian(noseBridge.luma.values), estimateMedian(noseBridge.redness.values)
+func measureCoveredShare(chin patch, luma, redness float64) float64 {
 	return chin.calculateShare(func(index int) bool {
 		return math.Abs(chin.luma.values[index]-luma) > maxChinLumaDifference ||
 			math.Abs(chin.redness.values[index]-redness) > maxChinRednessDifference
 	})
 }
 
-// findTopPercentile returns the 99th percentile, which a catchlight is too small to reach.
+// findTopPercentile returns the 99th percentile. A catchlight covers too few pixels to set it.
 func findTopPercentile(eyes grid) float64 {
 	// Sorting only the top values is several times faster than sorting them all.
 	brightest := slices.Repeat([]float64{math.Inf(-1)}, len(eyes.values)/100)

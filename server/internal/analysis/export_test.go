@@ -1,0 +1,7 @@
+package analysis
+
+// Unexported functions that the external tests call.
+var (
+	CheckQuality   = checkQuality
+	ExplainProfile = explainProfile
+)
