@@ -2,7 +2,7 @@ export const ONBOARDING_PANELS = [
   {
     scene: 'onboardingShape',
     title: 'Your face shape, measured',
-    message: 'One selfie gives your proportions and one of seven shapes, drawn on your own photo.',
+    message: 'One selfie gives your shape and proportions, drawn on your own photo.',
   },
   {
     scene: 'onboardingMatches',

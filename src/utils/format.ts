@@ -14,7 +14,7 @@ export function formatTime(time: Date | string): string {
 
 /** "Jan 11, 2027 · 4:05 PM", which wraps only between the date and the time. */
 export function formatDateTime(isoTime: string): string {
-  return `${formatDate(isoTime)} · ${formatTime(isoTime).replace(' ', '\u00A0')}`;
+  return `${formatDate(isoTime)}\u00A0· ${formatTime(isoTime).replace(' ', '\u00A0')}`;
 }
 
 export function formatMeasurement(name: MeasurementName, value: number): string {

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SHAPE_LABELS } from '../../config/labels';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { Scan } from '../../types/scan';
 import { formatDateTime } from '../../utils/format';
 import { AppText } from '../AppText';
@@ -18,9 +19,10 @@ export function describeScan(scan: Scan): string {
 }
 
 export function ScanRowContent({ scan }: ScanRowContentProps): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
     <>
-      <ScanThumbnail scan={scan} size={56} />
+      {!isLargeText && <ScanThumbnail scan={scan} size={56} />}
       <View style={styles.text}>
         <AppText variant="cardTitle">{SHAPE_LABELS[scan.faceShape]}</AppText>
         <AppText variant="caption">{formatDateTime(scan.createdAt)}</AppText>

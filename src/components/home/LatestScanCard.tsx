@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SCORE_LABELS, SHAPE_LABELS } from '../../config/labels';
 import { colors, gradients, spacing } from '../../config/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { Scan } from '../../types/scan';
 import { formatDate } from '../../utils/format';
 import { AppText } from '../AppText';
@@ -24,6 +25,7 @@ interface LatestScanCardProps {
 export function LatestScanCard({ scan, onPress }: LatestScanCardProps): ReactElement {
   const { width } = useWindowDimensions();
   const isNarrow = width < NARROW_SCREEN_WIDTH;
+  const isLargeText = useIsLargeText();
   const shapeLabel = SHAPE_LABELS[scan.faceShape];
   return (
     <Card style={styles.card}>
@@ -31,7 +33,7 @@ export function LatestScanCard({ scan, onPress }: LatestScanCardProps): ReactEle
       <Touchable
         aria-label={`Latest result: ${shapeLabel}, Overall ${scan.scores.overall}`}
         onPress={onPress}
-        style={styles.row}
+        style={[styles.content, !isLargeText && styles.row]}
       >
         <ScanThumbnail scan={scan} size={Math.round(width * (isNarrow ? 0.34 : 0.37))} hasOutline />
         <View style={styles.summary}>
@@ -39,8 +41,8 @@ export function LatestScanCard({ scan, onPress }: LatestScanCardProps): ReactEle
             <AppText variant="caption">{formatDate(scan.createdAt)}</AppText>
             <AppText
               variant={isNarrow ? 'headline' : 'display'}
-              // At this size the longest name just fits beside the photo.
-              maxFontSizeMultiplier={1}
+              // The longest name only just fits beside the photo.
+              maxFontSizeMultiplier={isLargeText ? undefined : 1}
             >
               {shapeLabel}
             </AppText>
@@ -61,8 +63,9 @@ export function LatestScanCard({ scan, onPress }: LatestScanCardProps): ReactEle
 
 const styles = StyleSheet.create({
   card: { borderColor: colors.accentBorder },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
-  summary: { flex: 1, gap: spacing.md },
+  content: { gap: spacing.lg },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  summary: { flexGrow: 1, flexShrink: 1, gap: spacing.md },
   score: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
   scoreLabel: { flexGrow: 1 },
 });

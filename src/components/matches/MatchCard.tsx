@@ -4,6 +4,8 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SHAPE_LABELS } from '../../config/labels';
 import { colors, gradients, spacing } from '../../config/theme';
+import { useIsCompactScreen } from '../../hooks/useIsCompactScreen';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useAppSelector } from '../../store/hooks';
 import { selectIsMatchSaved } from '../../store/slices/matchesSlice';
 import type { Recommendation } from '../../types/matches';
@@ -15,8 +17,8 @@ import { TouchableCard } from '../Card';
 import { GradientFill } from '../GradientFill';
 import { MatchPicture } from './MatchPicture';
 
-/** The narrowest text column beside the picture, at the default text size. */
-const MIN_TEXT_WIDTH = 130;
+/** At large text sizes the picture is above the text instead of beside it. */
+const LARGE_TEXT_PICTURE_SIZE = 200;
 
 interface MatchCardProps {
   recommendation: Recommendation;
@@ -30,27 +32,31 @@ export const MatchCard = memo(function MatchCardContent({
   isTopMatch,
 }: MatchCardProps): ReactElement {
   const navigation = useNavigation();
-  const { width, fontScale } = useWindowDimensions();
+  const { width } = useWindowDimensions();
+  const isCompact = useIsCompactScreen();
+  const isLargeText = useIsLargeText();
   const { id, title, reason, shapes, illustrationId } = recommendation;
   const isSaved = useAppSelector(state => selectIsMatchSaved(state, id));
   const isBetweenShapes = isBorderline(scan);
-  const pictureSize = Math.round(width * 0.33);
+  const pictureSize = isLargeText
+    ? LARGE_TEXT_PICTURE_SIZE
+    : Math.round(width * (isCompact ? 0.29 : 0.33));
 
   return (
     <TouchableCard
       aria-label={title}
       accessibilityHint={reason}
       onPress={() => navigation.navigate('MatchDetail', { scanId: scan.id, recommendationId: id })}
-      style={[styles.card, isTopMatch && styles.topCard]}
+      style={[styles.card, !isLargeText && styles.row, isTopMatch && styles.topCard]}
     >
       {isTopMatch && <GradientFill colors={gradients.glow} direction="diagonal" />}
       <View style={[styles.pictureColumn, { width: pictureSize }]}>
         <MatchPicture illustrationId={illustrationId} shape={scan.faceShape} size={pictureSize} />
-        {isTopMatch && <Badge label="Top match" icon="star-four-points" tone="accent" />}
+        {isTopMatch && <Badge label="Top match" tone="accent" />}
         {isBetweenShapes && <Badge label={shapes.map(shape => SHAPE_LABELS[shape]).join(' + ')} />}
         {isSaved && <Badge label="Saved" icon="bookmark" tone="violet" />}
       </View>
-      <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
+      <View style={styles.text}>
         <AppText variant="cardTitle">{title}</AppText>
         <AppText variant="detail">{reason}</AppText>
       </View>
@@ -59,8 +65,9 @@ export const MatchCard = memo(function MatchCardContent({
 });
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', flexWrap: 'wrap', padding: spacing.md },
+  card: { padding: spacing.md },
+  row: { flexDirection: 'row' },
   topCard: { borderColor: colors.accentBorder },
-  text: { flexGrow: 1, flexShrink: 1, gap: spacing.xs },
+  text: { flexShrink: 1, gap: spacing.xs },
   pictureColumn: { gap: spacing.sm },
 });
