@@ -83,7 +83,7 @@ export function HistoryScreen(): ReactElement {
         ListEmptyComponent={
           <EmptyState
             scene="emptyHistory"
-            title="Nothing to look back on yet"
+            title="No history yet"
             message="Your scans will appear here."
           >
             <Button label="Start scan" icon="camera-outline" onPress={startScan} />
