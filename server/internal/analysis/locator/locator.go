@@ -85,6 +85,20 @@ type search struct {
 	result Result
 }
 
+// detectorView is a detector's output for a square around the image, whose top edge has direction.
+type detectorView struct {
+	direction  r2.Vec
+	frame      raster.Frame
+	detections []facemodel.Detection
+}
+
+func (v detectorView) getBestLogit() float64 {
+	if len(v.detections) == 0 {
+		return 0
+	}
+	return v.detections[0].Logit
+}
+
 // New returns a Locator.
 func New(models *facemodel.Models, canonical *mesh.Canonical) *Locator {
 	return &Locator{models: models, canonical: canonical, inputs: sync.Pool{New: func() any { return new(inputBuffer) }}}
@@ -95,13 +109,23 @@ func (l *Locator) FindFaces(ctx context.Context, photo *raster.Image) (Result, e
 	s := search{Locator: l, image: photo, input: l.inputs.Get().(*inputBuffer)}
 	defer l.inputs.Put(s.input)
 
-	faces, direction, err := s.searchRotations(ctx)
+	view, err := s.selectRotation(ctx)
+	if err != nil {
+		return Result{}, err
+	}
+	faces, err := s.addFaces(ctx, nil, view)
 	if err != nil {
 		return Result{}, err
 	}
 	minShortRangeHeight := minShortRangeSizeRatio * max(photo.Width, photo.Height)
 	if len(faces) == 0 || faces[0].Height()*backgroundSizeRatio < minShortRangeHeight {
-		if faces, err = s.addFaces(ctx, faces, l.models.FullRangeDetector, direction); err != nil {
+		if len(faces) == 0 {
+			view.direction = r2.Vec{X: 1}
+		}
+		if view, err = s.detect(ctx, l.models.FullRangeDetector, view.direction); err != nil {
+			return Result{}, err
+		}
+		if faces, err = s.addFaces(ctx, faces, view); err != nil {
 			return Result{}, err
 		}
 	}
@@ -113,39 +137,32 @@ func (l *Locator) FindFaces(ctx context.Context, photo *raster.Image) (Result, e
 	return s.result, nil
 }
 
-// searchRotations runs the short-range detector on each quarter turn of the image until it is
-// confident. It returns the faces of the best view, and the direction of that view's top edge.
-func (s *search) searchRotations(ctx context.Context) ([]Face, r2.Vec, error) {
-	var bestFaces []Face
-	bestDirection := r2.Vec{X: 1}
-	for _, direction := range []r2.Vec{{X: 1}, {Y: 1}, {Y: -1}, {X: -1}} {
-		faces, err := s.addFaces(ctx, nil, s.models.ShortRangeDetector, direction)
+// selectRotation runs the short-range detector on each quarter turn of the image until it is
+// confident, and returns the view with the highest logit.
+func (s *search) selectRotation(ctx context.Context) (detectorView, error) {
+	var best detectorView
+	for _, direction := range []r2.Vec{{X: 1}, {X: -1}, {Y: 1}, {Y: -1}} {
+		view, err := s.detect(ctx, s.models.ShortRangeDetector, direction)
 		if err != nil {
-			return nil, r2.Vec{}, err
+			return detectorView{}, err
 		}
-		if len(faces) > 0 && (len(bestFaces) == 0 || faces[0].DetectorLogit > bestFaces[0].DetectorLogit) {
-			bestFaces, bestDirection = faces, direction
+		if view.getBestLogit() > best.getBestLogit() {
+			best = view
 		}
-		if len(bestFaces) > 0 && bestFaces[0].DetectorLogit >= confidentDetectorLogit {
+		if best.getBestLogit() >= confidentDetectorLogit {
 			break
 		}
 	}
-	return bestFaces, bestDirection, nil
+	return best, nil
 }
 
-// addFaces returns faces plus the new ones that detector finds, largest first.
-func (s *search) addFaces(ctx context.Context, faces []Face, detector *facemodel.Detector, direction r2.Vec) ([]Face, error) {
-	center := r2.Vec{X: s.image.Width / 2, Y: s.image.Height / 2}
-	view := raster.NewSquareFrame(center, r2.Scale(viewScale*max(s.image.Width, s.image.Height), direction))
-	detections, err := s.detect(ctx, detector, view)
-	if err != nil {
-		return nil, err
-	}
-	for _, detection := range detections[:min(len(detections), maxCandidateCount)] {
-		if containsFaceAt(faces, view.MapPoint(detection.Center)) {
+// addFaces returns faces plus the new ones among the view's detections, largest first.
+func (s *search) addFaces(ctx context.Context, faces []Face, view detectorView) ([]Face, error) {
+	for _, detection := range view.detections[:min(len(view.detections), maxCandidateCount)] {
+		if containsFaceAt(faces, view.frame.MapPoint(detection.Center)) {
 			continue
 		}
-		candidate, err := s.fitMesh(ctx, calculateDetectionCrop(detection, view))
+		candidate, err := s.fitMesh(ctx, calculateDetectionCrop(detection, view.frame))
 		if err != nil {
 			return nil, err
 		}
@@ -163,17 +180,20 @@ func (s *search) addFaces(ctx context.Context, faces []Face, detector *facemodel
 	return faces, nil
 }
 
-func (s *search) detect(ctx context.Context, detector *facemodel.Detector, view raster.Frame) ([]facemodel.Detection, error) {
+func (s *search) detect(ctx context.Context, detector *facemodel.Detector, direction r2.Vec) (detectorView, error) {
 	if err := ctx.Err(); err != nil {
-		return nil, err
+		return detectorView{}, err
 	}
 	defer addElapsedTime(&s.result.DetectorDuration, time.Now())
+	center := r2.Vec{X: s.image.Width / 2, Y: s.image.Height / 2}
+	frame := raster.NewSquareFrame(center, r2.Scale(viewScale*max(s.image.Width, s.image.Height), direction))
 	// Brightening lets a dark photo be refused as dark, not as empty.
-	brightest := slices.Max(s.image.SampleLuma(view, image.Pt(32, 32)))
+	brightest := slices.Max(s.image.SampleLuma(frame, image.Pt(32, 32)))
 	side := detector.InputSide()
 	input := s.input[:3*side*side]
-	s.image.SampleRGB(view, image.Pt(side, side), min(max(minBrightestLuma/float64(brightest), 1), maxGain), input)
-	return detector.Detect(input)
+	s.image.SampleRGB(frame, image.Pt(side, side), min(max(minBrightestLuma/float64(brightest), 1), maxGain), input)
+	detections, err := detector.Detect(input)
+	return detectorView{direction: direction, frame: frame, detections: detections}, err
 }
 
 func containsFaceAt(faces []Face, point r2.Vec) bool {
