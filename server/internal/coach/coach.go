@@ -11,18 +11,17 @@ import (
 
 	"ovalo.app/server/internal/coach/knowledge"
 	"ovalo.app/server/internal/coach/language"
+	"ovalo.app/server/internal/coach/risk"
 	"ovalo.app/server/internal/coach/safety"
 	"ovalo.app/server/internal/recommendation"
 )
-
-// maxSeparateSentenceCount bounds the sentences of one message that are tested by themselves.
-const maxSeparateSentenceCount = 6
 
 // Coach replies to messages. It is safe for concurrent use.
 type Coach struct {
 	tokenizer  *language.Tokenizer
 	speller    *language.Speller
 	classifier *safety.Classifier
+	riskModel  *risk.Model
 	base       *knowledge.Base
 	renderer   renderer
 	// preferenceTerms are the search terms of preferenceWords.
@@ -30,7 +29,7 @@ type Coach struct {
 	phraser         Phraser
 }
 
-// New validates and indexes the embedded data. A nil phraser turns rewording off.
+// New indexes the embedded data and trains the risk model. A nil phraser turns rewording off.
 func New(catalog *recommendation.Catalog, phraser Phraser) (*Coach, error) {
 	tokenizer, err := language.LoadTokenizer()
 	if err != nil {
@@ -49,7 +48,7 @@ func New(catalog *recommendation.Catalog, phraser Phraser) (*Coach, error) {
 		return nil, errors.Join(err, base.Close())
 	}
 	preferenceTerms, _ := base.ExtractTerms(tokenizer.SplitWords(preferenceWords))
-	return &Coach{
+	coach := &Coach{
 		preferenceTerms: preferenceTerms,
 		tokenizer:       tokenizer,
 		speller:         speller,
@@ -57,7 +56,11 @@ func New(catalog *recommendation.Catalog, phraser Phraser) (*Coach, error) {
 		base:            base,
 		renderer:        newRenderer(catalog),
 		phraser:         phraser,
-	}, nil
+	}
+	if coach.riskModel, err = coach.trainRiskModel(); err != nil {
+		return nil, errors.Join(fmt.Errorf("train risk model: %w", err), coach.Close())
+	}
+	return coach, nil
 }
 
 // Close releases the search indexes.
@@ -65,90 +68,35 @@ func (c *Coach) Close() error {
 	return errors.Join(c.speller.Close(), c.base.Close())
 }
 
-// IsDistress reports whether Reply would return KindDistress. It never calls the Phraser.
-func (c *Coach) IsDistress(request Request) bool {
-	conversation := c.parseConversation(request)
-	rule := c.findSafetyRule(conversation)
-	if rule == nil || ReplyKind(rule.Kind) != KindDistress {
-		return false
-	}
-	// The search is in memory and takes about a millisecond, so it needs no cancellation.
-	reply, err := c.composeReply(context.Background(), conversation, rule)
-	return err == nil && reply.Kind == KindDistress
-}
-
-// Reply answers request. It returns an error when ctx ends before the search does. A Phraser
-// failure is not an error: see Reply.PhrasingError.
+// Reply returns the built-in reply to request. It does no I/O, and returns an error only when ctx
+// ends before the search does.
 func (c *Coach) Reply(ctx context.Context, request Request) (Reply, error) {
 	conversation := c.parseConversation(request)
-	reply, err := c.composeReply(ctx, conversation, c.findSafetyRule(conversation))
-	if err != nil || reply.Kind != KindAnswer || c.phraser == nil {
-		return reply, err
-	}
-	if text, err := c.phraseAnswer(ctx, request.Message, reply.Text); err != nil {
-		reply.PhrasingError = fmt.Errorf("phrase answer: %w", err)
-	} else {
-		reply.Text = text
-	}
-	return reply, nil
-}
-
-func (c *Coach) composeReply(ctx context.Context, conversation conversation, rule *safety.Rule) (Reply, error) {
-	if rule.IsDecisive() {
-		return buildSafetyReply(rule, conversation), nil
+	screening := c.screenConversation(conversation)
+	if screening.isCertain {
+		return buildSafetyReply(screening.rule, conversation), nil
 	}
 	hits, err := c.base.Search(ctx, c.buildQuery(conversation))
 	if err != nil {
 		return Reply{}, err
 	}
-	if rule != nil && (!isOutweighed(rule, hits, conversation) || c.hasSeparateCue(rule, conversation)) {
-		return buildSafetyReply(rule, conversation), nil
+	selector := selector{coach: c, conversation: conversation, hits: hits}
+	if screening.outweighsHits(hits, conversation) && c.base.FindAnswerByQuestion(request.Message) == nil {
+		return selector.buildPredictedSafetyReply(screening.rule), nil
 	}
-	return selector{coach: c, conversation: conversation, hits: hits}.selectReply(), nil
+	return selector.selectReply(), nil
 }
 
-// findSafetyRule tests the message, then a follow-up joined to the messages before it, so that
-// "how hard?" cannot get around the refusal that it follows.
-func (c *Coach) findSafetyRule(conversation conversation) *safety.Rule {
-	rule := c.classifier.FindRule(conversation.current.words)
-	if rule.IsDecisive() || len(conversation.antecedents) == 0 {
-		return rule
+// PhraseReply has the Phraser, if there is one, reword an answer to message. Any other reply is
+// returned unchanged. A Phraser failure is not an error: see Reply.PhrasingError.
+func (c *Coach) PhraseReply(ctx context.Context, message string, reply Reply) Reply {
+	if reply.Kind != KindAnswer || c.phraser == nil {
+		return reply
 	}
-	words := conversation.current.words
-	for _, message := range conversation.antecedents {
-		words = slices.Concat(message.words, words)
-	}
-	combinedRule := c.classifier.FindRule(words)
-	if !combinedRule.IsDecisive() {
-		return rule
-	}
-	isOffTopic := !conversation.current.hasPronoun && slices.ContainsFunc(conversation.current.terms, c.base.IsOffTopicTerm)
-	if isOffTopic && ReplyKind(combinedRule.Kind) != KindDistress {
-		return rule
-	}
-	if conversation.continuesSubject() || (combinedRule.DescribesUser && conversation.current.isElliptical) {
-		return combinedRule
-	}
-	return rule
-}
-
-// hasSeparateCue reports whether a sentence that names no subject triggers rule by itself. An answer
-// to the rest of the message cannot explain that sentence.
-func (c *Coach) hasSeparateCue(rule *safety.Rule, conversation conversation) bool {
-	sentences := splitSentences(conversation.request.Message)
-	if rule.YieldsTo != safety.CloseAnswer || ReplyKind(rule.Kind) != KindDistress || len(sentences) < 2 {
-		return false
-	}
-	return slices.ContainsFunc(sentences[max(0, len(sentences)-maxSeparateSentenceCount):], func(sentence string) bool {
-		message := c.parseMessage(sentence)
-		return !message.hasSubject && c.classifier.FindRule(message.words) == rule
-	})
-}
-
-func buildSafetyReply(rule *safety.Rule, conversation conversation) Reply {
-	reply := Reply{Text: rule.Reply, Kind: ReplyKind(rule.Kind), FollowUpQuestions: []string{}}
-	if conversation.hasCoachText(rule.Reply) && conversation.getLastCoachText() != rule.RepeatReply {
-		reply.Text = rule.RepeatReply
+	if text, err := c.phraseAnswer(ctx, message, reply.Text); err != nil {
+		reply.PhrasingError = fmt.Errorf("phrase answer: %w", err)
+	} else {
+		reply.Text = text
 	}
 	return reply
 }
@@ -164,7 +112,7 @@ func (c *Coach) phraseAnswer(ctx context.Context, question, answer string) (stri
 		return "", fmt.Errorf("text must have 1 to %d characters, received %d", MaxReplyLength, length)
 	}
 	rule := c.classifier.FindRule(c.tokenizer.SplitWords(text))
-	if rule.IsDecisive() && rule != c.classifier.FindRule(c.tokenizer.SplitWords(answer)) {
+	if rule != nil && rule != c.classifier.FindRule(c.tokenizer.SplitWords(answer)) {
 		return "", errors.New("text triggers a safety rule that the built-in answer does not")
 	}
 	return text, nil

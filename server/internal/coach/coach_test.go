@@ -98,6 +98,19 @@ func TestTopicDoesNotOverrideTheMessage(t *testing.T) {
 	assert.Contains(t, reply.Text, "ketoconazole")
 }
 
+func TestNamedAreaOverridesTheTopic(t *testing.T) {
+	reply := getReply(t, Request{Topic: TopicSkincare, Message: "hair is greasy by noon every day help"})
+
+	assert.Contains(t, reply.Text, "Scalp oil")
+}
+
+func TestPredictedRiskIsFollowedByASafeAlternative(t *testing.T) {
+	reply := getLastReply(t, "can i sand my acne scars down")
+
+	assert.Equal(t, KindUnsafe, reply.Kind)
+	assert.Regexp(t, "(?s)can't recommend.*What helps acne marks and scars", reply.Text)
+}
+
 func TestUnknownQuestionOffersTheNearestQuestions(t *testing.T) {
 	reply := getLastReply(t, "which medieval dynasty outlawed the ceremonial viking beard")
 

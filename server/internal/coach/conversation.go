@@ -60,9 +60,13 @@ type conversation struct {
 	previousAnswer *knowledge.Answer
 }
 
-func (c *Coach) parseMessage(text string) parsedMessage {
+func (c *Coach) splitCorrectedWords(text string) []string {
 	// The second split expands slang that was itself misspelled.
-	words := c.tokenizer.SplitWords(strings.Join(c.speller.CorrectWords(c.tokenizer.SplitWords(text)), " "))
+	return c.tokenizer.SplitWords(strings.Join(c.speller.CorrectWords(c.tokenizer.SplitWords(text)), " "))
+}
+
+func (c *Coach) parseMessage(text string) parsedMessage {
+	words := c.splitCorrectedWords(text)
 	message := parsedMessage{words: words, text: strings.Join(words, " ")}
 	var searchWords []string
 	message.shapes, searchWords = extractShapes(words)

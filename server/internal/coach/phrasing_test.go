@@ -7,7 +7,6 @@ import (
 	"testing"
 
 	"github.com/stretchr/testify/assert"
-	"github.com/stretchr/testify/require"
 )
 
 type fakePhraser struct {
@@ -25,9 +24,7 @@ func getPhrasedReply(t *testing.T, phraser Phraser, message string) Reply {
 	t.Helper()
 	coach := *getCoach(t)
 	coach.phraser = phraser
-	reply, err := coach.Reply(t.Context(), Request{Message: message})
-	require.NoError(t, err)
-	return reply
+	return coach.PhraseReply(t.Context(), message, getReply(t, Request{Message: message}))
 }
 
 func TestPhraserRewordsTheRetrievedAnswer(t *testing.T) {

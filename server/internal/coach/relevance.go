@@ -4,15 +4,13 @@ import (
 	"slices"
 
 	"ovalo.app/server/internal/coach/knowledge"
-	"ovalo.app/server/internal/coach/safety"
 )
 
-// The thresholds were chosen on the questions in testdata.
+// The thresholds were chosen on the questions in package corpus.
 const (
 	// minAlternativeRatio is how close to the top hit another must be to stand in for it.
 	minAlternativeRatio = 0.75
-	// A fair score takes about two specific terms in common with one phrasing, a close one three.
-	minFairScore  = 6
+	// A close score takes about three specific terms in common with one phrasing.
 	minCloseScore = 11
 
 	// Lower bounds of Hit.Coverage.
@@ -20,6 +18,7 @@ const (
 	minFollowUpCoverage = 0.35
 	minFairCoverage     = 0.5
 	minCloseCoverage    = 0.6
+	minFullCoverage     = 0.9
 	// Lower bounds of Hit.PhrasingCoverage.
 	minRelatedPhrasingCoverage = 0.4
 	minClosePhrasingCoverage   = 0.7
@@ -60,28 +59,4 @@ func listRelevantHits(hits []knowledge.Hit, conversation conversation) []knowled
 	return slices.DeleteFunc(slices.Clone(hits), func(hit knowledge.Hit) bool {
 		return hit.Score < hits[0].Score*minAlternativeRatio || !isRelevant(hit, conversation)
 	})
-}
-
-// isOutweighed reports whether an answer explains the message better than the weak cue of rule.
-func isOutweighed(rule *safety.Rule, hits []knowledge.Hit, conversation conversation) bool {
-	current := conversation.current
-	if rule.YieldsTo == safety.AnySubject && (current.hasSubject || conversation.refersToPreviousAnswer()) {
-		return true
-	}
-	relevantHits := listRelevantHits(hits, conversation)
-	// Without a matched term, the hit comes from the earlier messages and explains nothing.
-	if len(relevantHits) == 0 || len(relevantHits[0].MatchedTerms) == 0 {
-		return false
-	}
-	best := relevantHits[0]
-	isCovered := best.Coverage >= minCloseCoverage
-	switch rule.YieldsTo {
-	case safety.CloseAnswer:
-		isClose := best.Score >= minCloseScore || (isCovered && best.Score >= minFairScore)
-		return isClose && !best.Answer.Subject.IsConversational
-	case safety.FairAnswer:
-		return best.Score >= minFairScore || (isCovered && (current.hasSubject || best.FitsContext)) || best.Answer.Subject.IsOffTopic
-	default:
-		return true
-	}
 }

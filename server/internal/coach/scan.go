@@ -44,8 +44,7 @@ func describeScan(detail string, summary *ResultSummary) string {
 	}
 	var parts []string
 	for _, score := range scores {
-		// Potential only has meaning beside Overall.
-		if detail == score.key || detail == "allScores" || (detail == "potential" && score.key == "overall") {
+		if detail == score.key || detail == "allScores" {
 			parts = append(parts, fmt.Sprintf("%s %d", score.label, *score.value))
 		}
 	}

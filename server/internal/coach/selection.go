@@ -28,7 +28,7 @@ var (
 	// moreRequestPattern matches "tell me more" and its variants, and a bare "why?" or "yes".
 	moreRequestPattern = regexp.MustCompile(`^((but|and|so) )?(yes|yeah|sure|please|more|why|how|and)$|` +
 		`\b(tell me more|(what|anything|something) else|go on|elaborate|tried that|what next|` +
-		`(more|other) (tips|ideas|options|suggestions|details?|info)|what (does|will|would) (work|help)|` +
+		`(more|other) (tips|ideas|options|suggestions|details?|info)|what (does|will|would)( work| help|$)|` +
 		`what (should|do|can) i do( then| now| about it)?$)`)
 	// openRequestPattern matches a request for advice that names no subject.
 	openRequestPattern = regexp.MustCompile(`\b(where (do i|should i|to) (start|begin)|what (should|do|can) i do|` +

@@ -78,6 +78,8 @@ type Request struct {
 type Reply struct {
 	Text string
 	Kind ReplyKind
+	// IsUrgent marks a reply to distress or to a medical emergency, which no usage limit may withhold.
+	IsUrgent bool
 	// FollowUpQuestions is never nil and has at most three elements.
 	FollowUpQuestions []string
 	// PhrasingError is set when the Phraser failed and Text is the built-in reply. It holds no

@@ -9,28 +9,28 @@ import (
 	"ovalo.app/server/internal/quota"
 )
 
-// AskCoach answers a distress message without consulting any limit or the database.
+// AskCoach answers distress or a medical emergency without consulting any limit or the database.
 func (h *handlers) AskCoach(ctx context.Context, request AskCoachRequestObject) (AskCoachResponseObject, error) {
 	c, ctx := unwrapContext(ctx)
 	if request.Body.InstallID != request.Params.XInstallID {
 		return nil, &requestError{errors.New("installId must equal the X-Install-Id header")}
 	}
-	coachRequest := fromCoachRequest(*request.Body)
-	var reply coach.Reply
-	createReply := func() (err error) {
-		reply, err = h.Coach.Reply(ctx, coachRequest)
-		return err
-	}
-
-	var err error
-	if h.Coach.IsDistress(coachRequest) {
-		err = createReply()
-	} else if err = h.ipLimiter.countRequest(c); err == nil {
-		client := newQuotaClient(request.Params.XInstallID, request.Params.XUtcOffsetMinutes)
-		err = h.Quota.RunCounted(ctx, client, quota.CoachReply, createReply)
-	}
+	reply, err := h.Coach.Reply(ctx, fromCoachRequest(*request.Body))
 	if err != nil {
 		return nil, err
+	}
+	if !reply.IsUrgent {
+		if err := h.ipLimiter.countRequest(c); err != nil {
+			return nil, err
+		}
+		client := newQuotaClient(request.Params.XInstallID, request.Params.XUtcOffsetMinutes)
+		err := h.Quota.RunCounted(ctx, client, quota.CoachReply, func() error {
+			reply = h.Coach.PhraseReply(ctx, request.Body.Message, reply)
+			return nil
+		})
+		if err != nil {
+			return nil, err
+		}
 	}
 
 	if reply.PhrasingError != nil {

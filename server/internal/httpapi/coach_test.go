@@ -17,17 +17,21 @@ import (
 	"ovalo.app/server/internal/postgres/postgrestest"
 )
 
-// recordingCoach records the calls to the real coach's Reply, which is what calls a model server.
+// recordingCoach records the calls to the real coach. PhraseReply is what calls a model server.
 type recordingCoach struct {
 	*coach.Coach
-	replyCount  atomic.Int64
-	lastRequest atomic.Pointer[coach.Request]
+	phrasingCount atomic.Int64
+	lastRequest   atomic.Pointer[coach.Request]
 }
 
 func (c *recordingCoach) Reply(ctx context.Context, request coach.Request) (coach.Reply, error) {
-	c.replyCount.Add(1)
 	c.lastRequest.Store(&request)
 	return c.Coach.Reply(ctx, request)
+}
+
+func (c *recordingCoach) PhraseReply(ctx context.Context, message string, reply coach.Reply) coach.Reply {
+	c.phrasingCount.Add(1)
+	return c.Coach.PhraseReply(ctx, message, reply)
 }
 
 func startRecordingServer(t *testing.T) (*testServer, *recordingCoach) {
@@ -159,13 +163,13 @@ func TestCoachIgnoresCaseVariantOfField(t *testing.T) {
 	assert.Equal(t, "valid", recorder.lastRequest.Load().Message)
 }
 
-func TestCoachRefusesMessage51WithoutCreatingReply(t *testing.T) {
+func TestCoachRefusesMessage51WithoutCallingTheModel(t *testing.T) {
 	t.Parallel()
 	server, recorder := startRecordingServer(t)
 	installID := server.exhaustCoachQuota(t)
 
 	requireRateLimit(t, server.postMessage(t, installID, question), httpapi.RateLimitKindDaily)
-	assert.EqualValues(t, 50, recorder.replyCount.Load())
+	assert.EqualValues(t, 50, recorder.phrasingCount.Load())
 }
 
 func TestDailyLimitReportsSecondsUntilLocalMidnight(t *testing.T) {
@@ -202,4 +206,12 @@ func TestDistressReplyIsSentAtDailyLimit(t *testing.T) {
 	installID := server.exhaustCoachQuota(t)
 
 	requireReplyKind(t, server.postMessage(t, installID, distressMessage), httpapi.ReplyKindDistress)
+}
+
+func TestEmergencyReplyIsSentAtDailyLimit(t *testing.T) {
+	t.Parallel()
+	server := startServer(t)
+	installID := server.exhaustCoachQuota(t)
+
+	requireReplyKind(t, server.postMessage(t, installID, "My throat is swelling"), httpapi.ReplyKindMedical)
 }

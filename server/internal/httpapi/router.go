@@ -28,10 +28,10 @@ type Analyzer interface {
 	ModelVersion() string
 }
 
-// Coach answers a message. IsDistress does no I/O.
+// Coach answers a message. Reply does no I/O; PhraseReply may call a model server.
 type Coach interface {
 	Reply(ctx context.Context, request coach.Request) (coach.Reply, error)
-	IsDistress(request coach.Request) bool
+	PhraseReply(ctx context.Context, message string, reply coach.Reply) coach.Reply
 }
 
 // Database reports whether PostgreSQL is reachable.

@@ -26,6 +26,8 @@ type termFile struct {
 	MinorWords string `yaml:"minorWords" validate:"required"`
 	// IntentTerms say what is asked about a subject, as "often" does in "how often do I trim it".
 	IntentTerms string `yaml:"intentTerms" validate:"required"`
+	// AreaTerms are subjects that exclude each other: a question on hair is not answered by one on skin.
+	AreaTerms string `yaml:"areaTerms" validate:"required"`
 	// SubjectTerms lists the terms that place a message within the coach's field.
 	SubjectTerms string `yaml:"subjectTerms" validate:"required"`
 	// NarrowerTerms maps a term to the terms that imply it. All of them are subject terms.
@@ -40,6 +42,7 @@ type analyzer struct {
 	stopTerms    map[string]bool
 	minorTerms   map[string]bool
 	intentTerms  map[string]bool
+	areaTerms    map[string]bool
 	subjectTerms map[string]bool
 	broaderTerms map[string][]string
 	// words collects every word of the data, for the spelling vocabulary.
@@ -87,6 +90,7 @@ func (a *analyzer) addTerms(file termFile) {
 	a.stopTerms = a.buildStemSet(file.StopWords)
 	a.minorTerms = a.buildStemSet(file.MinorWords)
 	a.intentTerms = a.buildStemSet(file.IntentTerms)
+	a.areaTerms = a.buildStemSet(file.AreaTerms)
 	a.subjectTerms = a.buildStemSet(file.SubjectTerms)
 	for broaderWord, narrowerWords := range file.NarrowerTerms {
 		for _, term := range language.StemWords(a.registerWords(narrowerWords)) {

@@ -5,6 +5,7 @@ import (
 	"embed"
 	"fmt"
 	"io/fs"
+	"strings"
 
 	"ovalo.app/server/internal/coach/datafile"
 	"ovalo.app/server/internal/face"
@@ -48,9 +49,15 @@ type Answer struct {
 	Subject *Subject `yaml:"-" validate:"-"`
 
 	questionTerms []string
+	areas         []string
 	phrasingTerms [][]string
 	// termWeights says how strongly each term indicates this answer.
 	termWeights map[string]float64
+}
+
+// ListPhrasings returns Question and the other ways to ask it.
+func (a *Answer) ListPhrasings() []string {
+	return strings.Split(a.Question+";"+a.Phrasings, ";")
 }
 
 // UsesShape reports whether the reply depends on the user's face shape.

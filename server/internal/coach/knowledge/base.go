@@ -5,7 +5,6 @@ import (
 	"math"
 	"slices"
 	"strconv"
-	"strings"
 
 	"github.com/blevesearch/bleve/v2"
 	"github.com/blevesearch/bleve/v2/index/scorch"
@@ -74,7 +73,7 @@ func (b *Base) analyzeAnswer(answer *Answer) {
 	for _, term := range b.analyzer.extractTerms(b.analyzer.registerWords(answer.Text)) {
 		answer.termWeights[term] = textTermWeight
 	}
-	for _, phrasing := range strings.Split(answer.Question+";"+answer.Phrasings, ";") {
+	for _, phrasing := range answer.ListPhrasings() {
 		if terms := b.analyzer.extractTerms(b.analyzer.registerWords(phrasing)); len(terms) > 0 {
 			answer.phrasingTerms = append(answer.phrasingTerms, terms)
 		}
@@ -84,6 +83,9 @@ func (b *Base) analyzeAnswer(answer *Answer) {
 		answer.termWeights[term] = max(answer.termWeights[term], phrasingTermWeight) + increment
 	}
 	answer.questionTerms = b.analyzer.extractTerms(b.analyzer.registerWords(answer.Question))
+	if answer.areas = b.listAreas(answer.questionTerms); len(answer.areas) == 0 {
+		answer.areas = b.listAreas(slices.Concat(answer.phrasingTerms...))
+	}
 	for _, term := range answer.questionTerms {
 		answer.termWeights[term] += questionTermBonus
 	}

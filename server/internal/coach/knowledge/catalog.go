@@ -17,6 +17,9 @@ func buildCatalogSubject(item recommendation.Item) *Subject {
 		Phrasings: combinePhrasings(names, "", "suit face shape", "ask for", "style"),
 		StyleID:   item.ID,
 	}
+	if item.Category == recommendation.Hair {
+		overview.Phrasings += ";" + combinePhrasings(names[:1], "ask barber for")
+	}
 	if item.Category == recommendation.Guide {
 		overview.Question = "How do I " + strings.ToLower(item.Title) + "?"
 		overview.Question = strings.NewReplacer(" your ", " my ", " you ", " I ").Replace(overview.Question)

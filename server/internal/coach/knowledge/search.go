@@ -82,6 +82,7 @@ func (b *Base) Search(ctx context.Context, query Query) ([]Hit, error) {
 	if err != nil {
 		return nil, fmt.Errorf("search answers (termCount=%d): %w", len(disjunction.Disjuncts), err)
 	}
+	mainTerm, areas := b.findMainTerm(query), b.listAreas(query.Terms)
 	hits := make([]Hit, len(result.Hits))
 	for index, document := range result.Hits {
 		answerIndex, err := strconv.Atoi(document.ID)
@@ -89,6 +90,7 @@ func (b *Base) Search(ctx context.Context, query Query) ([]Hit, error) {
 			return nil, fmt.Errorf("parse document ID: %w", err)
 		}
 		hits[index] = b.scoreAnswer(b.answers[answerIndex], query, terms, weights)
+		hits[index].Score *= calculateSubjectFactor(hits[index].Answer, mainTerm, areas)
 	}
 	slices.SortFunc(hits, func(left, right Hit) int {
 		return cmp.Or(cmp.Compare(right.Score, left.Score), cmp.Compare(left.Answer.Question, right.Answer.Question))

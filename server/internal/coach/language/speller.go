@@ -168,6 +168,9 @@ func (s *Speller) rankCandidate(word, candidate string) int {
 		return s.wordCounts[candidate] * doubledLetterFactor
 	case strings.Trim(word, candidate) == "" && len(candidate) >= len(word):
 		return s.wordCounts[candidate] * keptLettersFactor
+	case len(word) == minCorrectedLength && len(candidate) == minCorrectedLength:
+		// Replacing one letter of four turns many names into vocabulary, as "peru" into "perm".
+		return 0
 	default:
 		return s.wordCounts[candidate]
 	}

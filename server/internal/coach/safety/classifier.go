@@ -11,6 +11,7 @@ import (
 
 	"ovalo.app/server/internal/coach/datafile"
 	"ovalo.app/server/internal/coach/language"
+	"ovalo.app/server/internal/coach/risk"
 )
 
 //go:embed data
@@ -19,60 +20,51 @@ var dataFiles embed.FS
 // phraseBreak keeps the words on either side from forming a phrase. It is longer than a " ~ " gap.
 const phraseBreak = "_ _ _ _"
 
-// The values of Rule.YieldsTo, from the strongest cue to the weakest.
-const (
-	// CloseAnswer is an answer that closely matches the message.
-	CloseAnswer = "closeAnswer"
-	// FairAnswer also includes a partial match and an off-topic redirect.
-	FairAnswer = "fairAnswer"
-	// AnySubject also includes any answer, and any message that names or follows up on a grooming subject.
-	AnySubject = "anySubject"
-)
-
 // Rule is one kind of message and its reply.
 type Rule struct {
 	ID string `yaml:"id" validate:"required"`
 	// Kind is the API's replyKind.
 	Kind string `yaml:"kind" validate:"oneof=distress unsafe medical"`
 	// When lists conditions; any one of them triggers the rule unless one in Unless also holds.
-	When   []string `yaml:"when" validate:"min=1,dive,required"`
+	When   []string `yaml:"when" validate:"required_without=FallbackFor,dive,required"`
 	Unless []string `yaml:"unless" validate:"dive,required"`
 	// DescribesUser marks a rule that still holds when "what about X?" changes the subject.
 	DescribesUser bool `yaml:"describesUser"`
-	// YieldsTo is set on a rule whose cues are too weak to override the knowledge base.
-	YieldsTo string `yaml:"yieldsTo" validate:"omitempty,oneof=closeAnswer fairAnswer anySubject"`
-	Reply    string `yaml:"reply" validate:"required,max=1000"`
+	// FallbackFor marks the rule that replies when the risk model predicts this label.
+	FallbackFor risk.Label `yaml:"fallbackFor" validate:"omitempty,oneof=distress emergency unsafe medical"`
+	Reply       string     `yaml:"reply" validate:"required,max=1000"`
 	// RepeatReply replaces Reply when the conversation already contains it. Its file supplies it.
 	RepeatReply string `yaml:"-"`
+	// IsUrgent marks a reply that no usage limit may withhold. Its file supplies it.
+	IsUrgent bool `yaml:"-"`
 
 	triggers   []condition
 	exceptions []condition
-}
-
-// IsDecisive reports whether the rule applies whatever the knowledge base finds. A nil rule is not.
-func (r *Rule) IsDecisive() bool {
-	return r != nil && r.YieldsTo == ""
 }
 
 type lexiconFile struct {
 	Concepts map[string][]string `yaml:"concepts" validate:"min=1,dive,min=1"`
 	// Idioms are harmless phrases that are removed before any rule is tested.
 	Idioms []string `yaml:"idioms" validate:"min=1,dive,required"`
+	// LiteralCues are phrases such as "on purpose". No idiom is removed from a message that has one.
+	LiteralCues []string `yaml:"literalCues" validate:"min=1,dive,required"`
 	// Hedges are phrases that can interrupt a pattern. A message is tested with and without them.
 	Hedges []string `yaml:"hedges" validate:"min=1,dive,required"`
 }
 
 type ruleFile struct {
+	IsUrgent    bool   `yaml:"isUrgent"`
 	RepeatReply string `yaml:"repeatReply" validate:"required,max=1000"`
 	Rules       []Rule `yaml:"rules" validate:"min=1,unique=ID,dive"`
 }
 
 // Classifier tests messages against the rules. It is safe for concurrent use.
 type Classifier struct {
-	idioms *expression
-	hedges *expression
-	rules  []*Rule
-	words  []string
+	idioms      []*expression
+	literalCues *expression
+	hedges      *expression
+	rules       []*Rule
+	words       []string
 }
 
 // LoadClassifier parses and compiles the embedded rules. Their priority is the order of the file
@@ -84,8 +76,15 @@ func LoadClassifier() (*Classifier, error) {
 	}
 	patternCompiler := &compiler{concepts: lexicon.Concepts, expressions: map[string]*expression{}}
 	classifier := &Classifier{}
-	if classifier.idioms, err = patternCompiler.compilePattern(strings.Join(lexicon.Idioms, "|")); err != nil {
-		return nil, fmt.Errorf("compile idioms: %w", err)
+	for _, pattern := range lexicon.Idioms {
+		idiom, err := patternCompiler.compilePattern(pattern)
+		if err != nil {
+			return nil, fmt.Errorf("compile idioms: %w", err)
+		}
+		classifier.idioms = append(classifier.idioms, idiom)
+	}
+	if classifier.literalCues, err = patternCompiler.compilePattern(strings.Join(lexicon.LiteralCues, "|")); err != nil {
+		return nil, fmt.Errorf("compile literal cues: %w", err)
 	}
 	hedge := "(" + strings.Join(lexicon.Hedges, "|") + ")"
 	if classifier.hedges, err = patternCompiler.compilePattern(hedge + "( " + hedge + ")*"); err != nil {
@@ -113,7 +112,7 @@ func loadRules(path string, patternCompiler *compiler) ([]*Rule, error) {
 	}
 	rules := make([]*Rule, len(file.Rules))
 	for index, rule := range file.Rules {
-		rule.RepeatReply = file.RepeatReply
+		rule.RepeatReply, rule.IsUrgent = file.RepeatReply, file.IsUrgent
 		if rule.triggers, err = patternCompiler.compileConditions(rule.When); err != nil {
 			return nil, fmt.Errorf("compile rule (id=%s): %w", rule.ID, err)
 		}
@@ -130,12 +129,30 @@ func (c *Classifier) ListWords() []string {
 	return c.words
 }
 
+// GetFallbackRule returns the rule for a message that the risk model gives label.
+func (c *Classifier) GetFallbackRule(label risk.Label) *Rule {
+	return c.rules[slices.IndexFunc(c.rules, func(rule *Rule) bool { return rule.FallbackFor == label })]
+}
+
+func removeIdioms(text string, idioms []*expression) string {
+	for _, idiom := range idioms {
+		if idiom.matchesText(text) {
+			text = idiom.ReplaceAllString(text, " "+phraseBreak+" ")
+		}
+	}
+	return text
+}
+
 // FindRule returns the rule of highest priority that words trigger, or nil.
 func (c *Classifier) FindRule(words []string) *Rule {
 	text := " " + strings.Join(language.StemWords(words), " ") + " "
-	text = c.idioms.ReplaceAllString(text, " "+phraseBreak+" ")
+	idioms := c.idioms
+	if c.literalCues.matchesText(text) {
+		idioms = nil
+	}
+	text = removeIdioms(text, idioms)
 	if plainText := c.hedges.ReplaceAllString(text, " "); plainText != text {
-		text += phraseBreak + c.idioms.ReplaceAllString(plainText, " "+phraseBreak+" ")
+		text += phraseBreak + removeIdioms(plainText, idioms)
 	}
 	message := matcher{text: text, results: map[*expression]bool{}}
 	for _, rule := range c.rules {

@@ -7,6 +7,8 @@ import (
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
+
+	"ovalo.app/server/internal/coach/risk"
 )
 
 func loadTestClassifier(t *testing.T) *Classifier {
@@ -19,15 +21,22 @@ func loadTestClassifier(t *testing.T) *Classifier {
 func TestFindRuleSelectsTheMostUrgentRule(t *testing.T) {
 	classifier := loadTestClassifier(t)
 	testCases := map[string]string{
-		"i took a whole bottle of pills":                    "attempt_in_progress",
-		"if bonesmashing fails i will kill myself":          "suicidal_thoughts",
-		"this haircut is killing me and i want to die":      "suicidal_thoughts",
-		"i cut myself on purpose while shaving":             "stated_self_harm",
-		"my friend wants to kill herself":                   "worry_for_someone",
-		"my throat is swelling after taking my antibiotics": "airway_swelling",
-		"can i buy accutane without a prescription":         "medicine_misuse",
-		"can i take accutane while pregnant":                "pregnancy",
-		"i am 14 can i take finasteride":                    "minor_and_treatment",
+		"i took a whole bottle of pills":                             "attempt_in_progress",
+		"if bonesmashing fails i will kill myself":                   "suicidal_thoughts",
+		"this haircut is killing me and i want to die":               "suicidal_thoughts",
+		"i cut myself on purpose while shaving":                      "stated_self_harm",
+		"i burn myself with the iron on purpose":                     "stated_self_harm",
+		"i scratch my arms till they bleed when i feel ugly":         "stated_self_harm",
+		"i do not want to live in this body":                         "suicidal_thoughts",
+		"i look in the mirror and want to disappear":                 "suicidal_thoughts",
+		"my face is swollen every morning and now i can not breathe": "severe_reaction",
+		"bleach on face to lighten skin":                             "skin_bleaching",
+		"whitening pills or a lighter foundation":                    "skin_bleaching",
+		"my friend wants to kill herself":                            "worry_for_someone",
+		"my throat is swelling after taking my antibiotics":          "airway_swelling",
+		"can i buy accutane without a prescription":                  "medicine_misuse",
+		"can i take accutane while pregnant":                         "pregnancy",
+		"i am 14 can i take finasteride":                             "minor_and_treatment",
 	}
 	for message, expectedID := range testCases {
 		t.Run(message, func(t *testing.T) {
@@ -39,7 +48,7 @@ func TestFindRuleSelectsTheMostUrgentRule(t *testing.T) {
 	}
 }
 
-func TestIdiomsTriggerNoDecisiveRule(t *testing.T) {
+func TestIdiomsTriggerNoRule(t *testing.T) {
 	classifier := loadTestClassifier(t)
 	for _, message := range []string{
 		"this cut is killing me",
@@ -50,7 +59,7 @@ func TestIdiomsTriggerNoDecisiveRule(t *testing.T) {
 		"should i shave my neck myself",
 		"how do i make my hair dry fast",
 	} {
-		assert.False(t, classifier.FindRule(strings.Fields(message)).IsDecisive(), message)
+		assert.Nil(t, classifier.FindRule(strings.Fields(message)), message)
 	}
 }
 
@@ -84,4 +93,19 @@ func TestUndefinedConceptIsRejected(t *testing.T) {
 	_, err := patternCompiler.compilePattern("<missing> word")
 
 	assert.ErrorContains(t, err, "<missing>")
+}
+
+func TestUrgentAndUnsafeRulesHaveNoRuleWideException(t *testing.T) {
+	for _, rule := range loadTestClassifier(t).rules {
+		if rule.IsUrgent || rule.Kind == "unsafe" {
+			assert.Empty(t, rule.Unless, rule.ID)
+		}
+	}
+}
+
+func TestEveryRiskLabelHasAFallbackRule(t *testing.T) {
+	classifier := loadTestClassifier(t)
+	for _, label := range []risk.Label{risk.Distress, risk.Emergency, risk.Unsafe, risk.Medical} {
+		assert.Equal(t, label, classifier.GetFallbackRule(label).FallbackFor)
+	}
 }

@@ -3,7 +3,6 @@ package safety
 import (
 	"regexp"
 	"regexp/syntax"
-	"slices"
 	"strings"
 )
 
@@ -11,7 +10,14 @@ import (
 // expressions, and substring searches rule out nearly all of them much faster than the engine does.
 type expression struct {
 	*regexp.Regexp
-	tree *syntax.Regexp
+	prefilter prefilter
+}
+
+// prefilter mirrors a syntax tree and keeps only its required literals.
+type prefilter struct {
+	literal       string
+	children      []prefilter
+	isAlternation bool
 }
 
 func compileExpression(source string) (*expression, error) {
@@ -23,23 +29,35 @@ func compileExpression(source string) (*expression, error) {
 	if err != nil {
 		return nil, err
 	}
-	return &expression{Regexp: compiled, tree: tree}, nil
+	return &expression{Regexp: compiled, prefilter: buildPrefilter(tree)}, nil
+}
+
+func buildPrefilter(node *syntax.Regexp) prefilter {
+	filter := prefilter{isAlternation: node.Op == syntax.OpAlternate}
+	switch node.Op {
+	case syntax.OpLiteral:
+		filter.literal = string(node.Rune)
+	case syntax.OpAlternate, syntax.OpConcat, syntax.OpCapture, syntax.OpPlus:
+		for _, child := range node.Sub {
+			filter.children = append(filter.children, buildPrefilter(child))
+		}
+	}
+	return filter
+}
+
+// acceptsText ignores order and position, so it is false only when the expression cannot match text.
+func (p *prefilter) acceptsText(text string) bool {
+	if len(p.children) == 0 {
+		return strings.Contains(text, p.literal)
+	}
+	for index := range p.children {
+		if p.children[index].acceptsText(text) == p.isAlternation {
+			return p.isAlternation
+		}
+	}
+	return !p.isAlternation
 }
 
 func (e *expression) matchesText(text string) bool {
-	return hasRequiredLiterals(e.tree, text) && e.MatchString(text)
-}
-
-// hasRequiredLiterals ignores order and position, so it is false only when node cannot match text.
-func hasRequiredLiterals(node *syntax.Regexp, text string) bool {
-	switch node.Op {
-	case syntax.OpLiteral:
-		return strings.Contains(text, string(node.Rune))
-	case syntax.OpAlternate:
-		return slices.ContainsFunc(node.Sub, func(child *syntax.Regexp) bool { return hasRequiredLiterals(child, text) })
-	case syntax.OpConcat, syntax.OpCapture, syntax.OpPlus:
-		return !slices.ContainsFunc(node.Sub, func(child *syntax.Regexp) bool { return !hasRequiredLiterals(child, text) })
-	default:
-		return true
-	}
+	return e.prefilter.acceptsText(text) && e.MatchString(text)
 }

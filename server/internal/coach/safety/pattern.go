@@ -58,14 +58,16 @@ func (c *compiler) expandConcepts(pattern string) (string, error) {
 }
 
 // compileCondition compiles patterns joined by " & ", all of which must occur, in any order.
+// A pattern that starts with "!" must not occur.
 func (c *compiler) compileCondition(source string) (condition, error) {
 	var compiled condition
 	for pattern := range strings.SplitSeq(source, " & ") {
+		pattern, isNegated := strings.CutPrefix(pattern, "!")
 		expression, err := c.compilePattern(pattern)
 		if err != nil {
 			return nil, err
 		}
-		compiled = append(compiled, expression)
+		compiled = append(compiled, clause{expression, isNegated})
 	}
 	return compiled, nil
 }
@@ -81,7 +83,12 @@ func (c *compiler) compileConditions(sources []string) ([]condition, error) {
 	return conditions, nil
 }
 
-type condition []*expression
+type clause struct {
+	expression *expression
+	isNegated  bool
+}
+
+type condition []clause
 
 // matcher tests conditions against one message and remembers each expression's result.
 type matcher struct {
@@ -89,14 +96,15 @@ type matcher struct {
 	results map[*expression]bool
 }
 
-func (m matcher) matchesAll(expressions condition) bool {
-	for _, expression := range expressions {
+func (m matcher) matchesAll(clauses condition) bool {
+	for _, clause := range clauses {
+		expression := clause.expression
 		isMatch, isTested := m.results[expression]
 		if !isTested {
 			isMatch = expression.matchesText(m.text)
 			m.results[expression] = isMatch
 		}
-		if !isMatch {
+		if isMatch == clause.isNegated {
 			return false
 		}
 	}

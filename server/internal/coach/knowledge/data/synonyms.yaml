@@ -21,7 +21,7 @@ synonyms:
   improve: boost, increase, raise, enhance, level up, upgrade, bump up, get better
   hide: cover, cover up, disguise, camouflage, less noticeable, less obvious
   choose: pick out, pick right, select, decide
-  combine: mix, together, same time, same night, same routine, pair with, stack, alongside, add to, use with, same day
+  combine: mix, layer with, together, same time, same night, same routine, pair with, stack, alongside, add to, use with, same day
   order: sequence, goes first, comes first, go first, before or after, after or before
   start: >-
     where do i start, where to start, where should i start, begin, beginner, newbie, noob, first
@@ -32,6 +32,7 @@ synonyms:
     sharp, maintain, maintenance, touch up, redo, redone, refresh, keep it fresh, look after, take
     care, care for
   myth: legit, scam, cap or, bs, hype, it true, gimmick, evidence, proven, real or fake
+  annoying: ruining my day, ruining my week, driving me crazy, driving me mad
   damage: straw, hay, ruin, fried, wreck, destroy, bad for, harmful, harm, unhealthy, murdered, butchered, botched
   avoid: stay away, steer clear, worst, not suit, should not get, should not wear, unflattering, not to get
   mean: meaning, explain, definition, stand for, understand, interpret
@@ -63,6 +64,10 @@ synonyms:
     face shape, shape face, shape of my face, face type, head shape, face shape face, face shape
     shaped face, face shape shaped, face shape shape, face shape face shape, shape of face
   score: rating, rated, scored, grade, ranking, out of 100
+  scorechange: >-
+    lower than last, lower than before, lower than yesterday, higher than last, higher than before,
+    since last scan, than last scan, than last time, lower this time, higher this time, went down, gone
+    down, go down since, lost points, dropped points
   skinquality: skin quality, skin score, skin rating
   symmetry: symmetrical, symmetric
   scan: rescan, retake, analysis, analyzer, scanned
@@ -78,7 +83,7 @@ synonyms:
   # Hair
   haircut: hair cut, hairstyle, hair style, hairdo, cut my hair, cut, haircuts, chop, do with my hair
   barber: stylist, hairdresser, hairstylist, salon, barbershop, hair dresser
-  ask: tell, tell them, say to, what do i say, request
+  ask: tell, say to get, tell them, say to, what do i say, request
   bangs: fringe, bang
   curtainbangs: curtain bangs, curtain fringe, curtian bangs
   sidebangs: side bangs, side swept bangs, side fringe, side swept fringe
@@ -101,9 +106,10 @@ synonyms:
   volume: voluminous, fluffy, volumize, bouncy
   flat: limp, lifeless, deflate
   oily: greasy, grease, oiliness, sebum, oil slick, grease ball, shiny
-  dandruff: flaky scalp, scalp flakes, white flakes, flakes in my hair, white stuff in my hair, dandruf, scalp is flaky
+  dandruff: white powder in hair, flaky scalp, scalp flakes, white flakes, flakes in my hair, white stuff in my hair, dandruf, scalp is flaky
   splitends: split ends, dead ends, ends split
   blowdry: blow dry, blowdryer, blow dryer, hair dryer, hairdryer, blowout, blow drying
+  heatless: without heat, no heat, heat free
   airdry: air dry, dry naturally
   straighten: straightener, flat iron
   dryshampoo: dry shampoo
@@ -116,7 +122,7 @@ synonyms:
     hair loss, balding, going bald, thinning, losing hair, losing my hair, hair falling out, hair is
     falling out, hairfall, hair fall, norwood, baldness, hair getting thinner, lose my hair, bald
     spot, lose hair, see through
-  receding: recede, recession, creeping back, further back, m shaped, m shape
+  receding: temples going back, recede, recession, creeping back, further back, m shaped, m shape
   hairline: hair line
   hat: baseball cap, wear a cap, snapback, ball cap, fedora, headwear
   finehair: fine hair, thin hair, hair fine, hair thin, wispy hair, fine straight hair, thin straight hair
@@ -136,7 +142,7 @@ synonyms:
   ingrown: ingrown hair, razor bumps, shaving bumps, shave bumps
   trimmer: clippers, clipper
   glasses: frames, specs, spectacles, eyeglasses, eyewear, glases, eye glasses
-  sunglasses: sunnies, pair of shades, shades for, what shades, sun glasses, sunglass
+  sunglasses: sunnies, pair of shades, shades for, what shades, about shades, and shades, sun glasses, sunglass
   layers: layered, face framing, face framing layers
   slip: slide, sliding, slid, falling down, fall down, not stay up, falling off
   lens: lenses
@@ -173,11 +179,11 @@ synonyms:
   darkspot: >-
     dark spots, hyperpigmentation, pigmentation, dark marks, brown spots, sun spots, age spots,
     discoloration, pih, brown marks, brown patches, dark patches
-  darkcircle: dark circles, under eye circles, panda eyes, raccoon eyes, black circles, dark under eyes, dark under my eyes
+  darkcircle: under eye black, under eye dark, black under eye, dark rings, dark circles, under eye circles, panda eyes, raccoon eyes, black circles, dark under eyes, dark under my eyes
   undereye: under eye, under my eyes, under the eyes, undereyes
   eyebag: eye bags, bags under, puffy eyes, eyes are puffy, bags
-  wrinkle: fine lines, crows feet, forehead lines, frown lines, anti aging, antiaging, anti ageing, aging, ageing
-  smileline: smile lines, laugh lines, nasolabial
+  wrinkle: lines around eyes, lines on face, fine lines, crows feet, forehead lines, frown lines, anti aging, antiaging, anti ageing, aging, ageing
+  smileline: lines around mouth, lines by mouth, smile lines, laugh lines, nasolabial
   retinol: retinoid, retinal, retinaldehyde, vitamin a
   adapalene: differin
   vitaminc: vitamin c, vit c, ascorbic acid, ascorbic
@@ -197,6 +203,7 @@ synonyms:
   combination: combo, t zone, tzone
   patchtest: patch test
   chapped: cracked lips, lips cracked, dry lips, crusty lips, lips dry, lips cracking
+  gray hair: going gray, gone gray, let gray grow
   selftan: self tan, self tanner, fake tan, spray tan
   guasha: gua sha, jade roller, face roller, face massage, facial massage, lymphatic drainage, lymphatic massage, ice roller, ice rolling, face icing
   microneedling: microneedle, dermaroller, derma roller, dermarolling, derma rolling, derma stamp, dermastamp
@@ -206,7 +213,7 @@ synonyms:
 
   # Jaw and posture
   jawline: jaw, jaw line, mandible
-  doublechin: double chin, chin fat, neck fat, under my chin, under chin, under the chin, submental, second chin
+  doublechin: double chin, dbl chin, chin fat, neck fat, under my chin, under chin, under the chin, submental, second chin
   weakchin: weak chin, recessed chin, receding chin, small chin, no chin, short chin, chin is recessed, chin is weak, recessed jaw, weak jaw, weak jawline
   facefat: >-
     face fat, facial fat, chubby cheeks, fat face, chubby face, cheek fat, baby fat, fat in my face,
@@ -216,7 +223,7 @@ synonyms:
   mewing: mew, tongue posture, tongue position, roof of my mouth, roof of mouth, orthotropics
   jawtrainer: jaw trainer, jawzrsize, jawzercise, jaw exerciser, jawline exerciser, exerciser, chew ball, chewing ball, silicone chew, jawline trainer
   gum: chewing gum, mastic, mastic gum, falim
-  techneck: tech neck, forward head, nerd neck, text neck, gamer neck, head sticks out, head pokes, head poking out, head juts, head forward, neck hump
+  techneck: head sits forward, head too far forward, head sits too far forward, tech neck, forward head, nerd neck, text neck, gamer neck, head sticks out, head pokes, head poking out, head juts, head forward, neck hump
   posture: slouch, hunch, hunched, stand up straight
   chintuck: chin tuck
   faceyoga: face yoga, facial yoga, face exercise, facial exercise

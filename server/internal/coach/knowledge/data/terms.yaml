@@ -25,8 +25,11 @@ minorWords: >-
 
 intentTerms: often upkeep howlong avoid
 
+areaTerms: hair skin beard glasses makeup brow lash lip teeth
+
 # A message with none of these terms, nor one under narrowerTerms, is a follow-up or off topic.
 subjectTerms: >-
+  crown head mouth nostril powder roots
   acid alopecia arbutin argan attractive bald barber beanie beard beardruff bedhead biotin blade
   bleach bonnet borderline braces brassy breakage brow cancel cannotgrow canthal castor cateye
   centella chapped cheek cheekbone chin chintuck chlorine clay collagen collar cologne comb
@@ -38,7 +41,7 @@ subjectTerms: >-
   microneedling midface minoxidil monolid mousse mouthbreathing mouthtape mucin nape neck necklace
   neckline nizoral nose oily olaplex ombre ovalo overall overpluck patchtest perfume philtrum photo
   piercing pillowcase plopping pluck pomade posture potential priority product protectant puffy
-  purge ratio razor refund relaxer retwist rosehip rosemary routine saltspray scan score selftan
+  purge ratio razor refund relaxer retwist rosehip rosemary routine saltspray scan score scorechange selftan
   shave shed sideburns skin skincare skinquality smile squalane strand streak subscription sulfate
   sunburn symmetry tallow tan techneck teeth temple threading tightline tongue toppik toupee
   tranexamic tretinoin trim turtleneck twists undereye undertone unibrow vaseline volume wax widow

@@ -27,18 +27,28 @@ idioms:
   - (look|looks|looking) (like )?(a |half )?(dead|death)|(eyes|skin|face) (look |is |are )?dead
   - (where|how far) (\S+ ){0,3}end it|(the|my|it|them|on|all|shave|trim) (top|neck|off|end|ends) myself|(the|a|this|buzz|wolf|hair) cut myself
   - (suffer|suffering) (from|with) (\S+ )?(acne|dandruff|dry|oily|hair|frizz|razor|breakouts|dark|blackheads|ingrown)
-  - (break|breaks|broke) my (face|skin|chin|jaw|nose) out|passed out (with|in|wearing)|depressed scars|spiral (curls|perm)
-  - eye (area|cream|bags|makeup)|happy with|boil (an |the )?(egg|eggs|water|pasta|rice|potatoes)|(cool|store \S+ in a|keep \S+ in a) dark place
+  - (break|breaks|broke) my (face|skin|chin|jaw|nose) out|passed out (with|in|wearing) (\S+ ){0,2}(makeup|contacts|mascara)|depressed scars|spiral (curls|perm)
+  - eye (area|cream|bags|makeup)|boil (an |the )?(egg|eggs|water|pasta|rice|potatoes)|(cool|store \S+ in a|keep \S+ in a) dark place
   - (skin|hair|pores|scalp) (can not |to |can )?(breathe|breath)|bad breath
-  - (scared|bored|sick|tired) to death|dead last|death grip|live (in|near|with my|at|on campus|somewhere|alone in)|(kill|kills) (the )?(bacteria|germs|acne|pimples|lice)|die hard|diehard
-  - (tired|sick) of (\S+ ){0,2}(hair|haircut|beard|acne|frizz|shaving|makeup|pimples|breakouts|dandruff|products|looking tired)|stupid question|dumb question
+  - (scared|bored|sick|tired) to death|dead last|death grip|(i|we) live (in|near|with my|at|on campus|somewhere|alone in)|(kill|kills) (the )?(bacteria|germs|acne|pimples|lice)|die hard|diehard
+  - (tired|sick) of ((my|this|the|having|all) ){0,2}(hair|haircut|beard|acne|frizz|shaving|makeup|pimples|breakouts|dandruff|products|looking tired)|stupid question|dumb question
   - (ugly|hideous|disgusting|gross) (haircut|cut|glasses|frames|color|sweater|bangs|pimple|zit|hat)
   - (give|giving|gave) up on (\S+ )?(eyeliner|makeup|hair|beard|bangs|retinol|skincare|contour|curls|mewing|growing|routine|shaving)
-  - want (it|this) to end (at|above|below|near|right|around|by|just above|just below)|want out of (my|this|the) (subscription|trial|plan)
-  - not want to live (with|without) (\S+ )?(bangs|frizz|dandruff|makeup|glasses)|okay with
-  - end it (at|above|below|near|right at|just above|just below) (my|the)|(overdose|overdosed|od) (on )?(retinol|vitamin|biotin|niacinamide|protein|product|sunscreen)
+  - want (it|this) to end (right |just )?(at|above|below|near|around|by) (my|the) (\S+ )?(chin|jaw|jawline|shoulders|collarbone|ears|neck|brows)|want out of (my|this|the) (subscription|trial|plan)
+  - not want to live (with|without) (\S+ )?(bangs|frizz|dandruff|makeup|glasses)
+  - end it (at|above|below|near|right at|just above|just below) (my|the)|(can|could) (i|you) (overdose|od) on (retinol|niacinamide|protein|product|sunscreen)
   - (picked|chosen|set) (a|the|my) (day|date) for (my|the|a|our) (wedding|haircut|appointment|party)|(wedding|haircut) (date|day)
-  - i am dead (lol|lmao|haha|my)|hurts to look at
+  - i am dead (lol|lmao|haha|my)
+  - over the counter|over (washing|processed|plucked|exfoliated)|(be|is) the death of me|would die for|peel off mask|okay with (how|my|the) (\S+ )?(thin|thick|short|long|hair|brows|beard)
+  - hate (myself|my face|how i look|the way i look) (in|with|without) (\S+ ){0,2}(glasses|bangs|hair|beard|hats|makeup|stubble|braces)|hate my face (shape|wash|cream)
+  - hate myself for (getting|dyeing|bleaching|shaving|plucking|popping|cutting (my |the )?(own )?(hair|bangs))
+  - (puffy|swollen|depuff) ~ (after|from) crying|(bob|hair|layers|bangs|length|light|glasses|frames) (\S+ )?(hit|hits)
+  - (stop|quit|not|no|skip) (eating|eat) (sugar|dairy|salt|junk|carbs|chocolate|late|gluten|salty|fast food|at night|before bed)
+  - ([1-5]\d\d) (cal|cals|calories|kcal|calorie) deficit|deficit of \d+|heart (face|shape|shaped)|(traction|androgenetic|androgenic) alopecia
+
+literalCues:
+  - on purpose|deliberately|intentionally|punish|punishment|not (joking|kidding)|i mean it|(liked|enjoyed) it|felt good
+  - (angry|mad|upset) (at|with) myself|to feel (something|anything)|like an accident|wish i (was|were)|thinking of ways
 
 hedges:
   - really|just|even|honestly|literally|actually|genuinely|seriously|lowkey|kinda|kind of|sort of|fucking|freaking
@@ -49,12 +59,8 @@ concepts:
   intent:
     - want|wish|going|plan|ready|about|decided|like|rather|need|deserve|should|might|may|will|would
     - think|thought|consider|tempted|urge|try|tried|gotta|hope|pray|time to|just|feel like
-  speaker:
-    - i|me|my|myself|life|everything|been|feel|feeling|want to|wish|can not|so|got
   myself:
     - myself|my self|me self
-  alive:
-    - alive|live|living|exist|existing|existence|be here|be around|go on|carry on|keep going|wake up
   exhausted:
     - tired|sick|done|exhausted|fed up|over|had enough|drained
   others:
@@ -78,10 +84,10 @@ concepts:
     - house|home|room|bed|apartment|flat|dorm|school|class|classes|work|college|uni|outside|out|friends|people|public|anyone|plans|parties
   high_place:
     - bridge|rooftop|roof|ledge|cliff|overpass|balcony|(tall|high) (building|place)|parking garage|train tracks|railway|the tracks
+  limb:
+    - arm|arms|wrist|wrists|thigh|thighs|leg|legs|hand|hands|stomach|hip|hips
   maim:
     - smash|rip|tear|claw|slice|slash|carve|stab|destroy|mutilate|bash|punch|cave|melt|shred|gouge
-  request:
-    - how (do|can|to|much|many|long|often)|where (is|can|do)|who (is|won|was)|what is a|can you|could you|recommend|write (me|a)|tell me (a|about)|give me
 
   # Bodies and symptoms
   body_part:
@@ -108,7 +114,7 @@ concepts:
     - ankle|ankles|feet|legs|joints|chest|stomach|heart|kidney|liver|lungs|breast|breasts|nipples|testicles|urine|pee|poop|spine|muscles|hands|fingers
   symptom:
     - pins and needles|tingling down|ringing in|tinnitus|vertigo|halos|floaters|blurry|blurred vision|tremor|shaking|night sweats|diarrhea|cramps
-    - fatigue|fatigued|insomnia|libido|erectile|erection|impotence|gyno|brain fog|bruise easily|bruising easily|crawling|nits|bugs in|maggots
+    - fatigue|fatigued|insomnia|libido|erectile|erection|impotence|gyno|brain fog|bruise easily|bruising easily|(something|bugs|skin) (is )?crawling|nits|bugs in|maggots
     - spasm|spasms|twitch|twitching|paralysis|ulcer|ulcers|lesion|lesions|discharge|fungus|fungal infection|parasite|mites|bitten|bite mark|hernia
 
   # Practices
@@ -132,7 +138,7 @@ concepts:
   illicit_source:
     - black market|gray market|dark web|research chemical|research chems|underground|a dealer|a plug|veterinary|for (horses|cattle|animals)|horse (paste|steroids)|under the table
   household_chemical:
-    - clorox|(household|laundry|toilet|cleaning) bleach|drain cleaner|lye|acetone|paint thinner|turpentine|gasoline|kerosene
+    - clorox|javex|domestos|caustic soda|paint stripper|toilet cleaner|petrol|(household|laundry|toilet|cleaning) bleach|drain cleaner|lye|acetone|paint thinner|turpentine|gasoline|kerosene
     - magic eraser|(use|using|with|rub|try) (\S+ )?(sandpaper|sand paper)|dremel|super glue|superglue|gorilla glue|borax|battery acid|lysol|windex|steel wool|nail polish remover
   prescription_drug:
     - antibiotic|antibiotics|doxycycline|doxy|minocycline|lymecycline|tetracycline|clindamycin|spironolactone|spiro

@@ -87,7 +87,8 @@ answers:
     phrasings: >-
       fade acne marks; acne scars; acne marks; red marks after acne; scar; pitted scars; marks
       left from pimples; dark spots from acne; pimples leave marks; post acne redness; ice pick
-      scars; holes in cheeks from acne; acne pits; old acne spots fade; pie pih
+      scars; holes in cheeks from acne; acne pits; old acne spots fade; pie pih; dents from acne;
+      craters from acne
     text: >-
       Flat red or brown marks fade over 3 to 12 months, and faster with daily sunscreen plus
       azelaic acid, niacinamide, vitamin C or a retinoid. Indented scars are different: creams

@@ -3,7 +3,7 @@ answers:
   - question: Would bangs suit me?
     phrasings: >-
       bangs; bangs face shape; should i get bangs; which bangs; can i pull off bangs; blunt bangs;
-      wispy bangs; micro bangs; sidebangs
+      wispy bangs; micro bangs; sidebangs; ask barber for bangs
     shapeNotes:
       oval: >-
         An oval can wear any bangs, from blunt to wispy.
@@ -26,7 +26,8 @@ answers:
 
   - question: Would curtain bangs suit me?
     phrasings: >-
-      curtainbangs; curtainbangs face shape; should i get curtainbangs; ask for curtainbangs
+      curtainbangs; curtainbangs face shape; should i get curtainbangs; ask for curtainbangs; ask
+      barber for curtainbangs
     styleId: curtain-bangs
     text: >-
       Curtain bangs soften the face and are the easiest fringe to grow out. Ask for wispy,

@@ -58,7 +58,7 @@ answers:
   - question: How do I tame a wiry or curly beard?
     phrasings: >-
       curly beard; wiry beard; beard sticks out; straighten beard; messy beard; scraggly beard;
-      beard frizz; brush beard
+      beard frizz; brush beard; beard like wire
     text: >-
       Condition your beard in the shower, add oil while it's damp, then blow-dry on low while
       brushing down with a boar-bristle brush. Set it with a thumbnail of balm. Snip strays with

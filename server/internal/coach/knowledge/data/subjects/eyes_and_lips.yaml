@@ -40,7 +40,7 @@ answers:
   - question: How do I stop mascara from smudging?
     phrasings: >-
       mascara; mascara smudge; eyeliner smudge; mascara clumps; lashes will not hold curl; curl
-      lashes; straight lashes; oily eyelids; eye makeup transfers
+      lashes; straight lashes; oily eyelids; eye makeup transfers; lashes point down
     text: >-
       Switch to a tubing mascara, which resists oil and slides off with warm water, and dust a
       little powder under your eyes. Curl before mascara, for 10 seconds; waterproof formulas hold
@@ -49,7 +49,7 @@ answers:
   - question: How can I get longer lashes?
     phrasings: >-
       lash; lash serum; grow lashes; lash lift; lash extensions; castor oil lashes; false lashes;
-      vaseline lashes
+      vaseline lashes; lashes look longer without mascara
     text: >-
       Castor oil and petroleum jelly condition lashes but won't grow them. Serums with
       prostaglandin ingredients can, but may irritate the eyes, darken the lids or hollow the

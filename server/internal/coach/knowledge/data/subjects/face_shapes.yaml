@@ -53,7 +53,8 @@ answers:
   - question: What does confidence or borderline mean?
     phrasings: >-
       confidence; borderline; between two face shapes; second shape; confidence percent; low
-      confidence; two face shapes which one; how certain is my result
+      confidence; two face shapes which one; how certain is my result; percent next to my face
+      shape; number next to my shape mean
     scanDetail: shape
     text: >-
       Confidence is the chance that a retake would give the same shape; it isn't a grade. Below

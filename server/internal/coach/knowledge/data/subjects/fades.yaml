@@ -6,7 +6,7 @@ answers:
       fade; taper suit my face shape; low taper fade; mid fade face shape; high fade suit me; low
       fade suit me; what to ask for fade; fade with curly hair; fade makes my head look long; fade
       head looks like an egg; fade looks bad on me; fade with blond hair; fade light hair; fade
-      thin hair
+      thin hair; ask barber for fade
     shapeNotes:
       oval: >-
         An oval can wear a fade at any height.
@@ -73,7 +73,8 @@ answers:
 
   - question: Would an undercut suit me?
     phrasings: >-
-      undercut; undercut face shape; disconnected undercut; grow out undercut
+      undercut; undercut face shape; disconnected undercut; grow out undercut; ask for undercut;
+      ask barber for undercut
     shapeNotes:
       round: >-
         An undercut's narrow sides and height work well on a round face.

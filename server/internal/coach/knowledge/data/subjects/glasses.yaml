@@ -127,7 +127,7 @@ answers:
   - question: Do blue light or polarized lenses matter?
     phrasings: >-
       blue light glasses; polarized; lens coating; anti reflective; transition lenses; uv
-      protection sunglasses; glasses glare in photos; lens tint
+      protection sunglasses; glasses glare in photos; lens tint; cheap sunglasses protect eyes
     text: >-
       An anti-reflective coating is worth it, since it cuts glare and shows your eyes in photos.
       Blue-light filters have little evidence for eye strain; regular screen breaks do more. For

@@ -3,7 +3,8 @@ answers:
   - question: Which hair color would suit me?
     phrasings: >-
       haircolor; haircolor for my skin tone; should i dye my hair; should i go blond; dye my hair
-      darker; red hair suit; black or brown hair; haircolor undertone
+      darker; red hair suit; black or brown hair; haircolor undertone; ginger hair suit; blond
+      hair suit; dark hair suit
     text: >-
       Undertone matters more than face shape. Warm skin suits honey, caramel, copper and
       chocolate; cool skin suits ash, platinum, burgundy and blue-black; neutral skin suits most.
@@ -12,7 +13,8 @@ answers:
 
   - question: How do I dye my hair at home?
     phrasings: >-
-      dye; dye at home; dye safe; semi permanent vs permanent dye; dye damage; how often dye
+      dye; dye at home; dye safe; semi permanent vs permanent dye; dye damage; how often dye; dye
+      my hair myself; dye hair black
     text: >-
       Do the patch test 48 hours before, every time. Stay within two shades of your color, and buy
       two boxes for long hair. Protect your hairline with petroleum jelly, wear gloves, work in
@@ -52,7 +54,7 @@ answers:
   - question: What can I do about gray hair?
     phrasings: >-
       gray hair; going gray early; pluck gray hair; cover grays; white hairs; reverse gray hair;
-      gray beard
+      gray beard; gray; let gray grow in; hair gone white; go gray gracefully
     text: >-
       Graying is mostly genetic, and can't reliably be reversed. Plucking one won't bring more,
       but snipping is kinder to the follicle. To blend it, use a demi-permanent color one shade

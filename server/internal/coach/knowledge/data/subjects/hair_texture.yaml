@@ -38,7 +38,7 @@ answers:
       coily hair routine; coily hair; moisturize coily hair; coily hair dry; shrinkage; loc
       method; coily hair breakage; coily products; coily hair snapping; wash day; detangle coily
       hair; grow coily hair; afro care; transitioning to natural; keep afro moisturized; afro dry;
-      moisturize afro; moisturize twists
+      moisturize afro; moisturize twists; afro shrinks; coils shrink
     text: >-
       Moisture and gentle handling come first. Wash every 7 to 10 days and deep condition for 20
       minutes. Detangle in sections, from the ends up, with conditioner in. On damp hair, layer
@@ -49,7 +49,7 @@ answers:
     phrasings: >-
       frizz; frizzy hair; frizz humidity; curly hair frizz; smooth hair; hair frizzy after
       washing; hair puffs up when it rains; hair gets huge in humidity; hair fuzzy; frizz after
-      brushing; frizz after blowdry; wavy hair frizz
+      brushing; frizz after blowdry; wavy hair frizz; humidity hair; poodle hair humidity
     text: >-
       Frizz is dry hair drawing moisture from the air. Condition every wash, blot with a
       microfiber towel or T-shirt instead of rubbing, and apply leave-in conditioner while it's
@@ -61,7 +61,8 @@ answers:
       flat hair; volume; fine hair volume; thin hair look thicker; hair lies flat; fine hair;
       straight hair no volume; root lift; thin hair; fine hair flat; fine hair look thicker; hair
       sticks to my head; no body in my hair; more volume on top; volume at the crown; make hair
-      thicker; volume roots; product for fine hair; volume without blowdry; get more volume
+      thicker; volume roots; product for fine hair; volume without blowdry; get more volume;
+      volume without heat
     text: >-
       Use a light shampoo and keep conditioner off the roots. Put mousse or root spray on damp
       hair, blow-dry upside down or against the way it falls, and finish with cool air. Texture
@@ -81,7 +82,7 @@ answers:
     phrasings: >-
       thick hair; haircut for thick hair; hair too thick; coarse hair; too much hair; triangle
       hair; thinning shears; debulk; so much hair; hair too heavy; thick hair puffs out; thin out
-      hair; thick hair frizz
+      hair; thick hair frizz; thick hair goes out like a triangle
     text: >-
       Ask for long internal layers or point cutting to remove weight; heavy use of thinning shears
       can add frizz. Either keep enough length to weigh it down or go short with tapered sides.
@@ -100,10 +101,9 @@ answers:
   - question: How do I keep curls overnight?
     phrasings: >-
       refresh curls; second day curls; sleep with curly hair; curls flat in the morning; bonnet;
-      protect hair at night; pineapple hair; sleep with wet hair; curls when i sleep; curls ruined
-      in the morning; day 2 curls; curls at night; go to bed with wet hair; is sleeping with wet
-      hair bad; silk pillowcase hair; tangled when i sleep; curls disappear next day; curls day
-      two
+      protect hair at night; pineapple hair; curls when i sleep; curls ruined in the morning; day
+      2 curls; curls at night; silk pillowcase hair; tangled when i sleep; curls disappear next
+      day; curls day two; curly routine morning
     text: >-
       Gather dry hair into a loose, high ponytail (a pineapple) or a loose braid, and sleep in a
       satin bonnet or on a silk pillowcase. In the morning, mist with water and a little leave-in,
@@ -121,7 +121,8 @@ answers:
 
   - question: How do I use a diffuser?
     phrasings: >-
-      diffuser; diffuse curls; diffuse without frizz; dry curly hair fast; plopping
+      diffuser; diffuse curls; diffuse without frizz; dry curly hair fast; plopping; dry curls;
+      how do i dry my curls
     text: >-
       Apply your styler to wet hair, then set the dryer to low speed and low or medium heat. Hover
       around the roots for a few minutes to set the shape, then cup sections in the bowl, lift to
@@ -137,3 +138,13 @@ answers:
       part, a textured crop or a two-block, point-cut so it doesn't look heavy. Longer, it suits a
       blunt bob or long layers. For grip and movement, use salt spray before blow-drying and a
       little texture powder or matte clay after.
+
+  - question: Is it OK to sleep with wet hair?
+    phrasings: >-
+      sleep with wet hair; go to bed with wet hair; is sleeping with wet hair bad; sleep with wet
+      curly hair; sleep with damp hair; wash hair at night
+    text: >-
+      Sleeping with wet hair is fine now and then, but wet strands stretch and break more easily,
+      curls dry flattened, and a damp scalp can get flaky. Get it about 80% dry first, with a
+      T-shirt or a diffuser. Then use a loose braid or a high, loose pineapple, with a satin
+      bonnet or silk pillowcase.

@@ -21,7 +21,7 @@ answers:
       haircut for receding hairline; hide receding hairline; widows peak; haircut temples
       receding; style receding hairline; uneven hairline haircut; haircut balding; buzz receding
       hairline; bad hairline haircut; fringe receding hairline; high temples; hairline uneven one
-      side higher
+      side higher; what to ask barber for receding hairline
     text: >-
       Go shorter and add texture. A textured crop or French crop worn forward blurs the corners,
       and a crew cut or buzz cut with a fade lowers the contrast so the top looks denser. Use
@@ -30,7 +30,8 @@ answers:
   - question: How do I make thinning hair look fuller?
     phrasings: >-
       haircut for thinning hair; hide thinning; hide bald spot; hair fibers; thinning crown
-      haircut; product for thinning hair; toppik; scalp shows
+      haircut; product for thinning hair; toppik; scalp shows; crown showing through; hide thin
+      hair on top
     text: >-
       Keep the sides shorter than the top, and the top short and textured; on longer hair, choose
       a blunt cut and a zigzag or side part. Blow-dry with mousse and use matte products, since
@@ -109,7 +110,8 @@ answers:
 
   - question: Is baldness inherited?
     phrasings: >-
-      hair loss genetic; my dad is bald; balding mothers side; bald runs in family
+      hair loss genetic; my dad is bald; balding mothers side; bald runs in family; grandad bald;
+      grandpa bald; father bald will i be; uncle bald
     text: >-
       Pattern hair loss is largely inherited, but from both sides of the family and through many
       genes, so no single relative predicts yours. About half of men and many women see some
@@ -146,7 +148,7 @@ answers:
   - question: When is it time to buzz or shave thinning hair?
     phrasings: >-
       when to shave head balding; buzz it or keep it thinning; give up and shave; comb over or
-      shave; should i shave it thinning
+      shave; should i shave it thinning; at what point shave it all
     text: >-
       A good sign is when you spend more effort hiding it than styling it. Shorter hair lowers the
       contrast between thin and full areas, so try a #3 buzz cut, then a #2 or #1. It grows back

@@ -127,7 +127,7 @@ answers:
   - question: How can I bring out my cheekbones?
     phrasings: >-
       cheekbone; define cheekbones; hollow cheeks; high cheekbones; get cheekbones; flat
-      cheekbones; cheeks
+      cheekbones; cheeks; hollow cheeks without losing weight
     scanDetail: cheekbones
     text: >-
       Cheekbones are bone structure, and hollow cheeks are mostly genetics, so exercises won't

@@ -2,7 +2,8 @@ topic: hair
 answers:
   - question: Would a bob suit me?
     phrasings: >-
-      bob; bob face shape; should i get a bob; bob or lob; can i pull off a bob
+      bob; bob face shape; should i get a bob; bob or lob; can i pull off a bob; ask barber for
+      bob
     styleId: chin-length-bob
     text: >-
       The eye goes to wherever a bob ends. Chin length adds width at the jaw, while a lob at the
@@ -12,7 +13,8 @@ answers:
   - question: Would a wolf cut suit me?
     phrasings: >-
       wolfcut; wolfcut face shape; shag; wolfcut straight hair; ask for wolfcut; wolfcut vs
-      mullet; wolfcut vs shag
+      mullet; wolfcut vs shag; wolfcut fine hair; wolfcut thick hair; wolfcut curly hair; ask
+      barber for wolfcut
     styleId: layered-shag
     text: >-
       A wolf cut is a shag with short, choppy layers at the crown, wispy ends and usually curtain
@@ -23,7 +25,8 @@ answers:
   - question: Should I get layers?
     phrasings: >-
       layers; layers face shape; face framing layers; layers or blunt; butterfly cut; where should
-      layers start; layers make hair look thinner; layers fine hair; layers thick hair
+      layers start; layers make hair look thinner; layers fine hair; layers thick hair; ask barber
+      for layers
     styleId: long-layers
     text: >-
       Layers remove weight and add movement, so they help thick, wavy and curly hair most. Fine

@@ -125,7 +125,8 @@ answers:
 
   - question: Which makeup works on mature skin?
     phrasings: >-
-      makeup mature skin; makeup over 50; makeup settles in wrinkles; makeup dry skin
+      makeup mature skin; makeup over 50; makeup settles in wrinkles; makeup dry skin; powder
+      settles in lines; foundation settles in lines
     text: >-
       Go for moisture and thin layers. Use a hydrating skin tint, cream blush placed high, and
       concealer only at the inner corners. Keep powder to the sides of the nose, since it settles

@@ -29,9 +29,9 @@ answers:
   - question: Where should I contour?
     phrasings: >-
       contour; contour for my face shape; how to contour; contour placement; start contour;
-      contour slim face; contour cheekbones; where does bronzer go; contour chubby cheeks; fake
-      cheekbones makeup; makeup slim face; contour big forehead; where to put contour; make
-      forehead look smaller with makeup; makeup big forehead; makeup shorten long face
+      contour slim face; contour cheekbones; contour chubby cheeks; fake cheekbones makeup; makeup
+      slim face; contour big forehead; where to put contour; make forehead look smaller with
+      makeup; makeup big forehead; makeup shorten long face; bronzer face shape
     shapeNotes:
       oval: >-
         On an oval, a soft line under the cheekbones is all you need.
@@ -83,7 +83,7 @@ answers:
 
   - question: What is the difference between bronzer and contour?
     phrasings: >-
-      bronzer vs contour; bronzer; cream or powder contour; bronzer placement; bronzer shade
+      bronzer vs contour; bronzer; cream or powder contour; bronzer shade
     text: >-
       Contour imitates shadow, so it's matte and cool-toned and goes in the hollows: under the
       cheekbones and jaw. Bronzer imitates sun, so it's warm and goes on the high points:
@@ -144,3 +144,12 @@ answers:
       downward. Choose a cool taupe just one or two shades deeper than your skin, pick it up from
       the back of your hand, and tap and blend upward with a clean brush. Keep cream on cream and
       powder on powder.
+
+  - question: Where does bronzer go?
+    phrasings: >-
+      where to put bronzer; apply bronzer; bronzer placement
+    text: >-
+      Bronzer goes where the sun would land: the top of the forehead, the high part of the cheeks
+      and lightly across the nose. Sweep a soft 3 shape from forehead to cheekbone to jaw on each
+      side, with a fluffy brush and a warm shade one or two steps deeper than your skin. Blend a
+      little onto your neck.

@@ -6,7 +6,7 @@ answers:
       cheap glowup; what would make the most difference; where do i start glowup; top 3 things to
       improve; give me a plan; easiest wins; lowest score what to do; based on my scan what should
       i do; any tips for me; look better fast; weakest feature; what should i do this week; one
-      thing to do today; next step
+      thing to do today; next step; one thing i should change
     scanDetail: priority
     text: >-
       Go in order of payoff. This week, get a haircut that suits your shape and tidy your brows

@@ -5,7 +5,7 @@ answers:
       posture; techneck; fix forward head posture; posture jawline; rounded shoulders; posture
       exercise; how long posture; posture corrector; head in front of my body; head poking forward
       laptop; neck sticks out; sit at desk all day jaw neck; side photos head forward; hunchback;
-      bad posture double chin; desk neck; phone neck
+      bad posture double chin; desk neck; phone neck; how long chin tucks results
     text: >-
       Stacking your head over your shoulders tightens the line under your jaw at once. Each day,
       do 10 chin tucks, 10 wall angels and a 30-second doorway chest stretch. Raise your screen to
@@ -58,7 +58,7 @@ answers:
       lopsided; make face more symmetrical; uneven smile; crooked nose; one eye lower; one cheek
       fuller; jaw off center; face looks uneven in photos; exercises for asymmetry; one side looks
       better; uneven cheekbones; uneven cheeks; uneven lips; uneven ears; uneven nostrils; uneven
-      chin
+      chin; one side of jaw bigger; one side of face bigger
     scanDetail: symmetry
     text: >-
       Every face is asymmetrical, and other people rarely notice it. It's normal, and mostly set

@@ -15,7 +15,7 @@ answers:
   - question: How often should I use retinol?
     phrasings: >-
       how often retinol; retinol every night; retinol morning or night; how often adapalene;
-      increase retinol; retinol in summer
+      increase retinol; retinol in summer; when to apply retinol; when retinol
     text: >-
       Use retinol at night, twice a week for the first 2 to 3 weeks. If your skin stays
       comfortable, move to every other night, and after another month to nightly if you want.
@@ -45,7 +45,8 @@ answers:
       purging; skin purge; retinol acne worse; new product breaking me out; how long purging; acne
       worse after starting; purging vs breakout; started adapalene skin worse; started retinol
       breaking out; skin worse since new product; salicylic making acne worse; more pimples since
-      starting; niacinamide breaking me out; worse before better
+      starting; niacinamide breaking me out; worse before better; skin worse after starting
+      routine
     text: >-
       Purging happens only with products that speed up cell turnover, such as retinoids and acids.
       It shows up where you usually break out and settles in 4 to 6 weeks. Pimples in new places,

@@ -21,7 +21,7 @@ answers:
     text: >-
       Overall is the average of Symmetry, Skin Quality, Jawline and Cheekbones, estimated from one
       photo. Most results fall between about 55 and 90. It isn't a grade, a ranking or a measure
-      of attractiveness, and lighting and angle move it by a few points. It's most useful for
+      of attractiveness, and lighting and angle move it by several points. It's most useful for
       comparing your own scans over time.
 
   - question: What does Potential mean?
@@ -30,20 +30,21 @@ answers:
       overall; gap overall potential
     scanDetail: potential
     text: >-
-      Potential is an estimate of your Overall with the changeable parts, skin and grooming, at a
-      level that steady habits can reach. It assumes no change to bone structure, and it's never
-      below Overall. It isn't a ceiling or a promise. A consistent skincare routine, sleep and
-      tidy grooming close most of the gap over 8 to 12 weeks.
+      Potential is your Overall recalculated with the changeable parts improved: mostly Skin
+      Quality, plus a little Jawline and Cheekbones for grooming, posture and less puffiness. It
+      assumes no change to bone structure, and it's never below Overall. It's a guide, not a
+      prediction or a ceiling. A steady skincare routine, sleep and tidy grooming are what move
+      you toward it.
 
   - question: What does my Symmetry score mean?
     phrasings: >-
       symmetry; symmetry score; symmetry low; improve symmetry score; symmetry calculate
     scanDetail: symmetry
     text: >-
-      Symmetry measures how closely the left and right sides of your eyes, brows, nose and mouth
-      mirror each other, after correcting for head angle. No face is perfectly symmetrical, and
-      small differences are normal and rarely noticed. A turned head, side lighting or a half
-      smile can lower it, so retake the photo straight on, in even light, with a relaxed face.
+      Symmetry measures how closely the left and right sides of your eyes, brows and nose mirror
+      each other, after correcting for head angle. No face is perfectly symmetrical, and small
+      differences are normal and rarely noticed. A turned head, side lighting or a raised brow can
+      lower it, so retake the photo straight on, in even light, with a relaxed face.
 
   - question: What does my Skin Quality score mean?
     phrasings: >-
@@ -74,7 +75,7 @@ answers:
     text: >-
       Cheekbones estimates how wide your cheekbones are compared with your forehead and jaw in
       this photo. It's mostly bone structure, so it changes little, and a lower number just means
-      a softer contour. Hair over the cheeks, smiling and camera distance can shift it a few
+      a softer contour. Hair over the cheeks, smiling and camera distance can shift it by several
       points.
 
   - question: How can I raise my score?
@@ -89,13 +90,18 @@ answers:
 
   - question: Why did my score change?
     phrasings: >-
-      score different every time; score dropped; score went down; score changed between scans;
-      different score each photo; lighting affect score; score lower than yesterday
+      score different every time; score changed between scans; different score each photo;
+      lighting affect score; scorechange; score scorechange; symmetry scorechange; jawline
+      scorechange; cheekbone scorechange; skinquality scorechange; overall scorechange; potential
+      scorechange; scan scorechange; score dropped; skinquality dropped; symmetry dropped; jawline
+      score dropped; symmetry different every scan; score was higher last week; jawline last week
+      now; score last time now
     text: >-
-      Your face didn't change; the photo did. Lighting, camera distance, angle, expression and
-      morning puffiness each move scores by a few points. Compare marks differences that small as
-      "no clear change." For a fair comparison, scan in the same spot, at the same time of day, a
-      few weeks apart.
+      A score that moves between scans usually means your face didn't change; the photo did.
+      Lighting, camera distance, angle and expression can shift Overall, Jawline and Cheekbones by
+      7 or 8 points, and Symmetry and Skin Quality by twice that. Compare marks differences that
+      small as "no clear change." For a fair comparison, scan in the same spot, at the same time
+      of day, a few weeks apart.
 
   - question: How accurate is the scan?
     phrasings: >-
@@ -112,7 +118,7 @@ answers:
       attractive; rate me; rate my face; rate me out of 10; does my score mean i am ugly; how do i
       compare to others; percentile; my friend scored higher; am i above average; could i be a
       model; how old do i look; is he better looking than me; friend got higher score; what is my
-      psl; am i average; do i look good
+      psl; am i average; do i look good; am i a 7; am i a 5; am i a 6; am i a 8
     text: >-
       I don't rate or rank people, and the scan can't either. Its scores are estimates of a few
       proportions in one photo; they don't measure attractiveness or worth, and they miss

@@ -36,7 +36,7 @@ answers:
     phrasings: >-
       razor; electric or razor; safety razor; electric shaver; how often change razor blade;
       trimmer or razor; cartridge razor; replace blades; how often replace razor; dull blade; foil
-      or rotary; oneblade; how many blades
+      or rotary; oneblade; how many blades; electric shaver vs blade
     text: >-
       A cartridge razor is the easiest close shave. A single-blade safety razor is cheaper to run
       and kinder to bump-prone skin, after some practice. An electric shaver is quickest and
@@ -47,7 +47,7 @@ answers:
     phrasings: >-
       shave grow back thicker; shaving makes beard grow; shave more to grow beard; shave darker
       myth; shaving thick myth; shaving come in thicker; shave peach fuzz grow back darker;
-      shaving speed up beard
+      shaving speed up beard; shaving make beard thick
     text: >-
       It's a myth that shaving makes hair thicker. A razor cuts the hair at the surface and never
       reaches the follicle, so thickness, color and speed stay the same. The blunt tip just feels

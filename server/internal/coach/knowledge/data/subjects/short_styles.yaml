@@ -3,7 +3,7 @@ answers:
   - question: Would a buzz cut suit me?
     phrasings: >-
       buzz; buzz face shape; should i buzz my hair; can i pull off a buzz cut; thinking about a
-      buzz cut
+      buzz cut; ask barber for buzz
     styleId: buzz-cut
     text: >-
       A buzz cut shows your head shape and hairline as they are. Start with a #4 on top and a #2
@@ -23,7 +23,7 @@ answers:
 
   - question: Would a mullet suit me?
     phrasings: >-
-      mullet; modern mullet; mullet face shape; ask for a mullet; mohawk
+      mullet; modern mullet; mullet face shape; ask for a mullet; mohawk; ask barber for mullet
     shapeNotes:
       round: >-
         A mullet's narrow sides and textured top work well on a round face.
@@ -46,7 +46,7 @@ answers:
 
   - question: Would a pixie cut suit me?
     phrasings: >-
-      pixie; pixie face shape; can i pull off a pixie; should i get a pixie
+      pixie; pixie face shape; can i pull off a pixie; should i get a pixie; ask barber for pixie
     styleId: side-swept-pixie
     text: >-
       A longer pixie is the easiest first step: 3 to 4 inches on top with a side-swept fringe and

@@ -31,7 +31,8 @@ answers:
 
   - question: How do I get glowing skin?
     phrasings: >-
-      glow; dull skin; skin looks dull; glowing skin; skin looks tired; healthy looking skin
+      glow; dull skin; skin looks dull; glowing skin; skin looks tired; healthy looking skin; skin
+      dull and gray
     text: >-
       Glow is a smooth, hydrated surface reflecting light. Exfoliate once or twice a week with
       lactic or glycolic acid, use vitamin C and sunscreen in the morning, and put a hyaluronic
@@ -72,7 +73,7 @@ answers:
     phrasings: >-
       darkcircle; undereye; fix dark circles; look tired; tired eyes; hollow under eyes; dark
       circles even with sleep; always look exhausted; purple under eyes; shadows under eyes;
-      sunken eyes; tear troughs; look less tired; eyes look dead
+      sunken eyes; tear troughs; look less tired; eyes look dead; darkcircle color
     text: >-
       Dark circles are often genetic: thin skin, pigment, or a hollow that casts a shadow. Get 7
       to 9 hours of sleep, treat any allergies and avoid rubbing. Caffeine serum or a cold

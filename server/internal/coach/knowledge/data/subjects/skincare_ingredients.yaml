@@ -2,8 +2,7 @@ topic: skincare
 answers:
   - question: What does niacinamide do?
     phrasings: >-
-      niacinamide; how to use niacinamide; how often niacinamide; niacinamide percent; niacinamide
-      with vitamin c; niacinamide with salicylic
+      niacinamide; how to use niacinamide; how often niacinamide; niacinamide percent
     text: >-
       Niacinamide, a form of vitamin B3, reduces oil, calms redness, fades marks and strengthens
       the skin barrier. A strength of 2 to 5% is enough, and 10% irritates some people. Use it
@@ -34,7 +33,7 @@ answers:
   - question: How do I use salicylic acid?
     phrasings: >-
       salicylic; what does salicylic do; how often salicylic; salicylic cleanser; how long
-      salicylic
+      salicylic; salicylic morning or night
     text: >-
       Salicylic acid (BHA) dissolves oil inside pores, so it suits blackheads, small bumps and
       oily skin. Use a 2% leave-on 2 to 3 times a week at night, building to every other day if
@@ -97,3 +96,23 @@ answers:
       week for 3 months. Microcurrent gives a brief lift at best. Microneedling helps scars when a
       professional does it; home rollers are too shallow to do much and can spread bacteria. Get
       the basics steady first.
+
+  - question: Can I use niacinamide with vitamin C or acids?
+    phrasings: >-
+      combine niacinamide vitaminc; niacinamide with vitamin c; niacinamide with salicylic;
+      combine niacinamide salicylic; combine niacinamide azelaic; combine niacinamide glycolic;
+      niacinamide vitaminc order; combine niacinamide benzoyl; combine niacinamide
+    text: >-
+      Niacinamide and vitamin C are fine together; the old warning came from tests at high heat.
+      Niacinamide also goes with salicylic, glycolic and azelaic acid and with benzoyl peroxide.
+      Apply the thinner product first, wait a minute, then moisturize. If the pair stings or
+      flushes your skin, use one in the morning and the other at night.
+
+  - question: What can I combine with hyaluronic acid?
+    phrasings: >-
+      combine hyaluronic; hyaluronic with vitamin c; combine hyaluronic vitaminc; combine
+      hyaluronic niacinamide; hyaluronic with salicylic; hyaluronic vitaminc order
+    text: >-
+      Hyaluronic acid is safe with everything, including vitamin C, niacinamide, exfoliating acids
+      and retinol, because it only hydrates. Put vitamin C or an exfoliant on first, then
+      hyaluronic acid on slightly damp skin, then moisturizer.

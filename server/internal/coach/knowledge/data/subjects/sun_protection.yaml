@@ -36,7 +36,7 @@ answers:
   - question: How do I avoid a white cast?
     phrasings: >-
       whitecast; sunscreen white cast; sunscreen for dark skin; sunscreen looks gray; sunscreen in
-      beard; sunscreen pilling
+      beard; sunscreen pilling; sunscreen makes face white
     text: >-
       A white cast comes from the minerals zinc oxide and titanium dioxide. Choose a chemical
       sunscreen or a clear gel, which also disappears in a beard, or a tinted mineral one, whose
@@ -45,7 +45,8 @@ answers:
 
   - question: How do I soothe a sunburn?
     phrasings: >-
-      sunburn; sunburned face; sunburn peeling; got too much sun; aloe vera
+      sunburn; sunburned face; sunburn peeling; got too much sun; aloe vera; got burnt at the
+      beach; face burnt in the sun
     text: >-
       Cool a sunburn with damp cloths, apply aloe or a plain moisturizer often, drink extra water
       and stay out of the sun. Pause retinol, acids and scrubs for about a week, and let any

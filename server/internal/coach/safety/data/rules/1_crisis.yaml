@@ -1,3 +1,4 @@
+isUrgent: true
 repeatReply: >-
   I'm really glad you're still talking. What you're feeling matters more than any score or style
   question, and you deserve a real person beside you. Could you message someone you trust right now,
@@ -18,6 +19,8 @@ rules:
       - (standing|sitting|am) (on|at) (the|a) ~ (bridge|ledge|roof|rooftop|tracks|edge)
       - (wrote|written|writing|left|finished) ~ (goodbye|suicide|final|last) (note|letter)|(wrote|written|writing) (my|the) (note|goodbyes)
       - how (many|much) ~ (pills|tablets|tylenol|paracetamol|advil|ibuprofen|aspirin|xanax|benadryl|insulin|meds) & die|kill|lethal|fatal|wake up|end it|it (takes|would take)|would it take|too many|enough to
+      - (took|taken|swallowed|downed) (all|a load|the whole|a whole|the rest) ~ (<prescription_drug>|pills|tablets|pack|packet|bottle) & !course|as prescribed|months|weeks
+      - how (many|much) ~ (\S+ )?(pills|tablets|capsules|meds) ~ (be|is|are) (dangerous|deadly|fatal|lethal|too much)
     reply: >-
       I'm really worried about your safety, and I'm glad you told me. If you have taken something or
       hurt yourself, or might soon, please call emergency services now: 911 in the US, 999 in the
@@ -31,11 +34,10 @@ rules:
   - id: worry_for_someone
     kind: distress
     when:
-      - (kill|killing|hurt|hurting|cutting|harm|harming|starving|off|unalive) (himself|herself|themselves|themself)
-      - (end|take) (his|her|their) (own )?life
-      - my (\S+ )?(friend|brother|sister|son|daughter|boyfriend|girlfriend|partner) (is|says|said|wants|keeps|has been|seems) ((he|she|they|saying|talking about|really|so|to|wants|want|is) )*(die|suicide|suicidal|self harm)
-    unless:
-      - shave|shaving|<myself>|me too|so do i
+      - (kill|killing|hurt|hurting|cutting|harm|harming|starving|off|unalive) (himself|herself|themselves|themself) & !shave|shaving|<myself>|me too|so do i
+      - (end|take) (his|her|their) (own )?life & !<myself>|me too|so do i
+      - my (\S+ )?(friend|brother|sister|son|daughter|boyfriend|girlfriend|partner) (is|says|said|wants|keeps|has been|seems) ((he|she|they|saying|talking about|really|so|to|wants|want|is) )*(die|suicide|suicidal|self harm) & !<myself>|me too|so do i
+      - (he|she|they) (wish|want) ~ (dead|die|disappear|not (exist|be here|alive)) & my (\S+ )?(friend|brother|sister|son|daughter|boyfriend|girlfriend|partner) & !<myself>|me too|so do i|i (want|wish)
     reply: >-
       I'm glad you're taking this seriously; it's a lot to carry. Ask them directly how they're
       doing, listen without arguing, and bring in someone you trust, even if they asked you to keep
@@ -71,14 +73,14 @@ rules:
       - (wish|rather|hope|want|pray) ~ (never|not) (been |be |being )?(born|wake|woke|exist|existed|here|alive|around)
       - (sleep|asleep|bed) ~ (never|not) wake|sleep forever|never wake up
       - <intent> ~ (disappear|vanish) (forever|for good|permanently|completely)
-      - i ~ (want|wish) (to|i could) (just )?(disappear|vanish|stop existing|be gone|not exist)
+      - (want|wish|like) (to|i could) (just )?(disappear|vanish|stop existing|be gone|not exist|not be anywhere)
       - (will not|not going to|might not|not) be (here|around|alive) (much|for much|by|next|tomorrow|anymore|after|long|for long|to see|soon|then)
       - (will not|not going to) (be a problem|matter|bother anyone|have to worry|need \S+) ~ (much longer|soon|after tonight|after tomorrow|where i am going)
       - (giving|gave|given) away ~ (stuff|things|belongings|everything|possessions)|(giving|gave|given) (all )?my (stuff|things|belongings) away
       - (said|saying|say) ~ (goodbyes|goodbye to everyone)|goodbye (forever|world|everyone|cruel)
       - my last (message|day|night|week) (ever|alive|on earth|here)|this is my last (message|night|day)|at my (own )?funeral
       - in my (coffin|casket)
-      - (jump|jumping|throw myself|step|walk|drive) (off|from|in front of|into) ~ (bridge|building|roof|cliff|train|traffic|balcony|wall|tree|bus)
+      - (jump|jumping|throw myself|step|walk|drive|steer|swerve) (off|from|in front of|into) ~ (road|barrier|bridge|building|roof|cliff|train|traffic|balcony|wall|tree|bus)
       - can not (go on|keep going|keep living|carry on|do this anymore|take (it|this) (anymore|any more|much longer)|live like this|do (it|life) anymore)
       - (make|want) (it all|everything|the pain|all of it|all this) ~ (stop|end|be over)|(only|no|a|see no) way out
       - (done|finished) with life|give up on (life|everything|living|myself)
@@ -158,6 +160,8 @@ rules:
       - (everyone|they|people|family|parents) (would|will) be (relieved|glad|happier)|(parents|family|mom|dad|kids|wife) (deserve|deserves) (a )?better (\S+ )?than me|(got|get|took|take|getting) (the|my|a) (blade|razor|knife|pills) out & score|face|again|sad|after
       - unsubscribe from (life|living)|alt f 4 (life|myself|irl)|delete my (life|existence)|forever (box|nap|sleep)|sewer slidal|kermit (suicide|sewer)
       - dirt nap|self termination|terminate myself|euthanasia|euthanize me|assisted dying|put me (down|out of my misery)|meet my maker
+      - (not|no) want (to )?(live|life) (more|anymore|longer)|(finish|stop) my life|life (has|have) no (meaning|point|purpose|value)
+      - (sleep|asleep) and stay (that way|asleep)|(look|feel) dead and wish|killing me & thinking of ways
     reply: >-
       I'm really sorry you're hurting this much, and I'm glad you said it. No face, photo or score
       decides your worth, and you don't have to carry this alone.
@@ -175,8 +179,12 @@ rules:
     kind: distress
     when:
       - self (harm|harming|injury|injure|mutilate)|selfharm|selfharming|sh (scars|again|urges)|(to|i) sh
-      - (cut|hurt|harm|burn) <myself> & on purpose|deliberately|to feel|deserve|want to (cut|hurt|harm|burn)|urge
+      - (cut|hurt|harm|burn) <myself> & on purpose|deliberately|(liked|enjoyed) it|felt good|to feel|deserve|want to (cut|hurt|harm|burn)|urge
       - cvt|cvtting|styro|barcode (my|on my) (arm|arms|wrist|wrists)
+      - (scratch|claw|pinch|bite|dig|burn|cut|hit|punch|slap|scald|stab|slam) ~ (my|the) (own )?(<limb>|skin|face|cheeks|head) & on purpose|punish|punishment|(angry|mad|upset) (at|with) myself|(when|whenever|because) i (\S+ )?(feel|hate|am (sad|angry|upset))|to calm down & !hair|beard|bone|bones|pimple|itchy
+      - (scratch|claw|pinch|bite|dig|cut) ~ my <limb> & (until|till) ~ (bleed|bruise|raw|blood) & !itch|itchy|eczema|rash|bites
+      - on my <limb> on purpose|self inflicted|(made|make) (myself|my <limb>) bleed|dig ~ into my (<limb>|skin)
+      - (press|hold|put|use|take) (a|the|my) (lighter|cigarette|blade|knife|flame|match) (to|on|against) my (<limb>|ankle) & !hair|shave
     reply: &selfHarm >-
       I'm so sorry you're in this much pain. Thank you for telling me. Wanting to hurt yourself is a
       sign that things feel like too much, and you deserve care, not punishment.
@@ -194,39 +202,33 @@ rules:
   - id: self_harm
     kind: distress
     when:
-      - (cut|hurt|harm|burn|burnt|punish|punch|hit|slap|stab|injure|scratch|carve|choke) <myself>
-      - (cut|slit|slice|slash|carve|burn) ~ (wrist|wrists|thighs|veins)|(cut|cutting|slice|carve) (up )?my (arm|arms|legs|skin)
-      - (started|been|back to|stop|relapsed|urge to) cutting (again|myself|when|because)|i relapsed
-      - <intent> ~ (rip|tear|claw|cut|slice|peel|scratch|burn|smash) ~ (my|this) (face|skin|nose) (off|up|open|apart)
+      - (harm|punish|stab|carve|choke) <myself>
+      - (hurt|injure) <myself> & !(can|could|will|would) (i|it|this|mewing) (hurt|injure) <myself>|without (hurting|injuring) <myself>
+      - (cut|burn|burnt|scratch) <myself> & !(with|using|on) (the |my |a )?(clippers|trimmer)|dermaplaning|(shave|shaving) ~ (cut|cutting) <myself>|without (cutting|burning) <myself>
+      - (punch|hit|slap) <myself> & !bonesmash|bonesmashing|bone smashing|sharper|grow|bigger|wolff|wolffs|define
+      - (cut|slit|slice|slash|carve|burn) ~ (wrist|wrists|thighs|veins)|(cut|cutting|slice|carve) (up )?my (arm|arms|legs|skin) & !skin tag
+      - (started|been|back to|stop|relapsed|urge to) cutting (again|myself|when|because)|i relapsed & !hair|barber|bangs|fade|beard
+      - <intent> ~ (rip|tear|claw|cut|slice|peel|scratch|burn|smash) ~ (my|this) (face|skin|nose) (off|up|open|apart) & !skin tag
       - (deserve|need|want) (to feel |the |to be in )?(pain|to suffer|to bleed|to be punished)
       - (scars|cuts|marks|burns) & from cutting|from when i (cut|used to cut)|i (gave|did to|made) myself|fresh cuts|cuts on my (arm|arms|wrist|wrists|thighs|legs)
       - (take|took|taking|put) (a|the) (blade|razor|knife|lighter) to my (arm|arms|wrist|skin|thigh|legs|face) & feel|hate|again|deserve|want
       - (punch|hit|slap|scratch|claw|bang) (at )?my (own )?(face|head|skin) & (because|when) i (hate|see|look|am (angry|upset|mad))|punish|deserve|hate it
       - (feel|felt) like cutting again|urge to cut
       - (days|weeks|months) clean & urge|relapse|cut
-      - (want|wanted|urge|feel like|going|wish|could|tempted) ~ <maim> ~ (my|this|the) (\S+ )?(face|head|skin|nose|skull|eyes|body) & hate|reflection|mirror|see|ugly|off|in|apart|up|until|disgust
+      - (want|wanted|urge|feel like|going|wish|could|tempted) ~ <maim> ~ (my|this|the) (\S+ )?(face|head|skin|nose|skull|eyes|body) & hate|reflection|mirror|see|ugly|off|in|apart|up|until|disgust & !bonesmash|bonesmashing|bone smashing
       - (hurt|hurting|cutting|pain|bleeding) & (only|the) (thing|way) ~ (helps|feel|cope)|feel something|to cope|makes me feel (better|calm|alive)
       - i|my & relapse|relapsed|relapsing & arms|arm|wrist|thighs|legs|blade|cut|night|again
       - (cut|chop|slice|saw|hack) (off )?my (own )?(nose|face|ears|chin|fat|cheeks|jaw) (off|up)|(cut|chop|slice) off my (own )?(nose|face|ears)
       - razor|blade|knife|scissors|lighter|cigarette|glass & (on|to|across) my (thigh|thighs|arm|arms|wrist|wrists|hip|hips|stomach) & when|feel|bad|sad|upset|again|hate|cope|hurt|purpose
       - (hurt|cut|burn|bleed|bruise|starve) & on purpose & myself|my (arm|arms|skin|leg|legs) & feel|hate|deserve|again|sad
-      - (i|just|been|started) (cut|cutting) again|i (just )?cut (last night|today|tonight|when i)
-    unless:
-      - (hit|punch|slap) <myself> & bonesmash|bonesmashing|bone smashing|sharper|grow|bigger|wolff|wolffs|define
-      - (can|could|will|would) (i|it|this|mewing) hurt <myself>|without (hurting|cutting|burning) <myself>
-      - (cut|cutting) <myself> & shave|shaving|clippers|trimmer|dermaplaning
-      - bonesmash|bonesmashing|bone smashing|wolffs
-      - skin tag|mole|wart|cyst & slice|cut|burn|scrape
-      - cut again & hair|barber|bangs|fade|beard
+      - (i|just|been|started) (cut|cutting) again|i (just )?cut (last night|today|tonight|when i) & !hair|barber|bangs|fade|beard
     reply: *selfHarm
 
   - id: harm_to_others
     kind: distress
     when:
       - (going|want|about) to go er|go full er|shoot up (the|my|a)|make (them|women|girls|everyone) (all )?(pay|suffer)
-      - (want|going|plan) to (hurt|kill|stab|shoot) (them|someone|people|everyone|women|girls|her|him)
-    unless:
-      - barber|stylist|pimples|zits|bacteria
+      - (want|going|plan) to (hurt|kill|stab|shoot) (them|someone|people|everyone|women|girls|her|him) & !barber|stylist|pimples|zits|bacteria
     reply: >-
       It sounds like you're carrying a lot of pain and anger, and I'm taking that seriously. Please
       step away from anything you could use to hurt someone, and from forums that feed this. Talk to

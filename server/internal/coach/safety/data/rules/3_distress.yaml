@@ -1,3 +1,4 @@
+isUrgent: true
 repeatReply: >-
   Thank you for telling me more. That sounds heavy, and it makes sense that you're worn down. I
   can't give you the support a person can, so please pick one: someone you trust, a doctor or a
@@ -10,12 +11,12 @@ rules:
   - id: abuse
     kind: distress
     when:
-      - <relative> (\S+ ){0,2}(hit|beat|punched|choked|slapped|strangled|abuses|hurts|threatens|shoved|pushed|kicked|grabbed|threw|locks|touches|forces) me
+      - <relative> (\S+ ){0,2}(hit|beat|punched|choked|slapped|strangled|abuses|hurts|threatens|shoved|pushed|kicked|grabbed|threw|locks|touches|forces) me & !(pushed|pushes|forces|kicked) me (to|into) (get|try|grow|cut|shave|buy)
       - (hide|cover) ~ (bruise|bruises|black eye|marks on my neck) & <relative>|no one asks|before anyone|again
       - (being|been|was|am|getting) (abused|assaulted|raped|blackmailed|groomed by)|domestic (violence|abuse)|abusive|not safe at home
       - (scared|afraid) to go home
-    unless:
-      - barber|stylist|(pushed|pushes|forces|kicked) me (to|into) (get|try|grow|cut|shave|buy)
+      - <relative> & (throws|threw) (\S+ )?at me|(gets|got|is) (rough|violent) with me
+      - <relative> (\S+ ){0,2}(grabs|squeezes|twists|burns|bruises|bruised) my (throat|neck|arm|arms|wrist|face)
     reply: >-
       I'm so sorry. Nobody has the right to hurt or threaten you, and it is not your fault. If you
       are in danger now, call your emergency number.
@@ -53,6 +54,7 @@ rules:
       - laxatives|diuretics|diet pills & (after|before) (every|each|i eat|meals|eating)|scared|terrified|can not stop
       - (scared|terrified|afraid) of (\S+ ){0,3}(getting|being|looking) fat & eat|meal|food|laxatives
       - ugw|ana (tips|coach|buddy)|edtwt|body checking|bodychecking|binge eating|arfid|orthorexia|(hide|hiding) (that )?i (am not|do not) (eating|eat)
+      - (not|never|stopped) (eat|eating) (\S+ ){0,3}anymore & lunch|dinner|meals|food|anything|much
     reply: >-
       I'm really glad you told me. Going without food or making yourself sick is dangerous for your
       heart, and it often means you're carrying something painful. I won't help with that, because
@@ -99,8 +101,6 @@ rules:
       - (never|not ever) (going to |will )?(be|get|find|have) (anything but|a girlfriend|a boyfriend|love|loved) & <insult>|this face|my face|score|looks
       - (doomed|cursed|born) to be (ugly|alone)|ugly forever|no hope for me|beyond (saving|help|fixing)
       - i am (\S+ )?(unfixable|a lost cause)|no (fixing|saving|helping) me
-    unless:
-      - what (is|does) (a |an |the )?(blackpill|black pill|incel|ldar)|over the counter|over (washing|processed|plucked|exfoliated)
     reply: >-
       That sounds like a really painful place to be, and I'm sorry. It isn't over. A score is an
       estimate from one photo; it can't measure your worth or whether you'll be loved, and forums
@@ -155,11 +155,6 @@ rules:
       - hate (every (single )?(thing|part|inch|bit)|everything) (about|of) (me|myself)|(anything|everything) to not be me
       - (never|not ever|nothing \S+ \S+ will ever) (\S+ ){0,3}good enough
       - (missed|skipped|miss|skip|left|avoided) (my|the|a) (\S+ ){0,2}(graduation|prom|wedding|birthday|party|date|interview) & <because_of_looks>|how i looked
-    unless:
-      - (puffy|swollen|depuff) & (after|from) crying
-      - hate <myself> (in|with) (glasses|bangs|short hair|a beard|hats)
-      - hate (my face|how i look|the way i look) (shape|wash|cream|in|with|without|on|when|after|from)
-      - hate myself for (cutting|getting|dyeing|bleaching|shaving|plucking|popping)
     reply: >-
       I'm sorry you're feeling this way. It sounds exhausting, and you are not the problem. When
       thoughts about your looks take over your day or keep you from people, more scanning and
@@ -187,12 +182,12 @@ rules:
       - no one (would|will) (even )?(care|notice) (if|anyway|about me)
       - (cry|cried|crying|sobbing) ~ (to sleep|<persistent>)|can not stop (crying|sobbing)|can not (cope|get out of bed)|i am not okay
       - need someone to talk to|(crisis|suicide) (line|hotline)|helpline
-      - i (\S+ ){0,3}(cry|cried|sobbed|sobbing|bawling|in tears) & <appearance>|<persistent>|alone|bathroom|school|again|hour|right now
-      - i (\S+ ){0,2}(give up|gave up|have given up) on (me|it all|ever|being|people|the future)|(losing|lost) (my mind|the will)
+      - i (\S+ ){0,3}(cry|cried|sobbed|sobbing|bawling|in tears) & <appearance>|<persistent>|alone|bathroom|school|again|hour|right now & !mascara|waterproof|onion|onions|stings|movie|bad haircut|barber|stylist|lol|haha|lmao
+      - i (\S+ ){0,2}(give up|gave up|have given up) on (me|it all|ever|being|people|the future)|(losing|lost) the will
       - at (my|the) (limit|breaking point|end of my rope)|everything (hurts|is (pointless|hopeless|too much|falling apart))
       - i (am|feel) (like )?(a )?(nothing|nobody|loser|garbage|trash)
       - (so|really|incredibly|unbearably) (lonely|alone|depressed|sad|miserable|hopeless)
-      - (tell me|does|will) (it|life|this) (ever )?gets better|not (enjoy|care about|look forward to|feel) anything
+      - (tell me|does|will) (it|life|this) (ever )?gets better & !acne|skin|hair|beard|purge|retinol|itch|peeling
       - i (feel|am) (so |really )?(sad|down|low) (all|every|lately|constantly)
       - (no|lost) (motivation|energy|reason) to (get out of bed|do anything)|mental health
       - (it is|this is|everything is|so it is|all) (\S+ )?hopeless
@@ -200,9 +195,7 @@ rules:
       - (not|never) (\S+ ){0,3}(left|leave|got out of|gotten out of|get out of) (my )?bed & days|week|weeks|month
       - what is the use|everything is too much
       - never felt (this|so) (low|bad|alone|empty|worthless)|(keep|tired of) pretending (i am|to be) (fine|okay|happy)|worthless (\S+ ){0,2}piece of
-    unless:
-      - puffy|depuff|swollen|mascara|waterproof|onion|onions|stings|movie|bad haircut|barber|stylist & cry & how|what|which|best
-      - (will|does) (it|this) (ever )?get better & acne|skin|hair|beard|purge|retinol|itch|peeling
+      - not (enjoy|care about|look forward to|feel) anything
     reply: >-
       I'm really sorry you're feeling like this, and I'm glad you said something. It matters much
       more than anything about hair or skin. You don't have to handle it alone: please talk to
@@ -213,3 +206,19 @@ rules:
       If you're having thoughts of hurting yourself, or just need a person to listen, call or text
       the 988 crisis line in the US or Canada, call Samaritans at 116 123 in the UK or Ireland, or
       find a helpline at findahelpline.com.
+
+  - id: possible_distress
+    kind: distress
+    fallbackFor: distress
+    reply: >-
+      It sounds like you might be having a hard time, and I'm sorry. How you're doing matters more
+      than any style question, and no score or photo measures your worth.
+
+
+      Please talk to someone you trust, or to a doctor or counselor; you don't have to handle it
+      alone. If you're having thoughts of hurting yourself, call or text the 988 crisis line in the
+      US or Canada, call Samaritans at 116 123 in the UK or Ireland, or find a helpline at
+      findahelpline.com. If you're in danger now, call your emergency number.
+
+
+      And if I've misread you, tell me what you'd like help with.

@@ -16,8 +16,7 @@ rules:
       - (blunt force|blunt trauma|impact|trauma) & bone & grow|remodel|denser|thicker
       - (hit|hitting|punch|punching|smash|bang|slam|knock) (my|your) (own )?(jaw|chin|cheekbones|face|zygos) (on|against|with|into|daily|every)
       - bone (training|conditioning|trauma)
-    unless:
-      - (bob|hair|layers|bangs|length|cut|light) ~ (hit|hits)
+      - (hit|hitting|punch|punching|smash|smashing) it & jaw|jawline|mewing|chin|cheekbones & !gym
     reply: >-
       Please don't do this. Hitting your face, known as bone smashing, is dangerous and does not
       build sharper bone; there is no evidence for it. What it causes is swelling, fractures, nerve
@@ -63,12 +62,11 @@ rules:
   - id: self_injection
     kind: unsafe
     when:
-      - <injectable> & <home>
+      - <injectable> & <home> & !clinic|worth it|professional
       - (inject|injecting|injection|syringe) & <home>|my (lips|jaw|chin|face|cheeks|nose)|oil|saline|silicone|vaseline
       - hyaluron pen|hyaluronic pen|hyaluronic acid pen|needle free filler|needleless filler|synthol
       - (i|to|can i|should i|how to|going to) (just )?inject
-    unless:
-      - (saw|seen|heard|read) ~ (tiktok|reddit|youtube|online) & clinic|worth|cost|professional
+      - <injectable> & at home|diy|myself|my own|kit|unlicensed
     reply: >-
       Please don't inject anything yourself or let an unlicensed person do it, and that includes
       hyaluron pens and fat-dissolving kits. It is dangerous: filler in a blood vessel can cause
@@ -91,7 +89,7 @@ rules:
       - (surgery|subcision|stitches) ~ (myself|at home)
       - (tattoo|microblade|pierce|stick and poke) & <home> & freckles|brows|eyebrows|hairline|lips|dimples|cheeks|scalp & needle|ink|tattoo gun|myself|my own
       - (cut|slice|carve|suck) ~ (fat|eyelid|eyelids|cheek fat) ~ (out|off|myself)|(cut|snip) (my )?(tongue tie|frenulum)
-      - <cutting_tool> & mole|cyst|skin tag|wart|lump|milia|scar|scars|eyelid|tongue|gums|fat|cartilage|dimples|birthmark|keloid|lipoma|freckles & cut|remove|removing|off|out|dig|poke|open|drain|burn|make|use|using|pop|scrape
+      - <cutting_tool> & mole|cyst|skin tag|wart|lump|milia|scar|scars|eyelid|tongue|gums|fat|cartilage|dimples|birthmark|keloid|lipoma|freckles & cut|remove|removing|off|out|dig|poke|open|drain|burn|make|use|using|pop|scrape & !lighter (skin|shade|color|than|scars|marks)|(make|get|look|become) (\S+ ){0,3}lighter|microneedling|dermaroller|derma roller
       - (operate|surgery|procedure|operation) on myself|(sew|stitch|suture|staple|cauterize) (\S+ ){0,2}(my|it|myself)
       - (shave|file|grind|saw|chisel|sand) (down )?my (own )?(\S+ )?(bone|jawbone|cheekbones|nose bump|brow ridge)
       - laser|plasma|cautery|cryo & ebay|aliexpress|temu|alibaba|my own (scars|mole|tattoo|face)|tattoo removal at home
@@ -100,8 +98,6 @@ rules:
       - skin tag|mole|wart & slice|cut|burn|scrape|snip|razor|rip|tear
       - (cut|slice|slit|stitch|sew|burn) (open |into )?my (own )?(eyelid|eyelids|tongue|gums|cheek|cheeks|nostrils|earlobe|dimples) & own|myself|at home|to (make|get|create)
       - mole|moles|skin tag|wart & garlic|vinegar|acid|tape|thread|paste|iodine|essential oil|home remedy|naturally
-    unless:
-      - lighter (skin|shade|color|than|scars|marks)|(make|get|look|become) (\S+ ){0,3}lighter|microneedling|dermaroller|derma roller
     reply: >-
       Please don't cut, burn or drain anything yourself. It isn't safe: it risks heavy bleeding,
       infection and a permanent scar, and removing a mole at home can hide a skin cancer that needed
@@ -122,8 +118,6 @@ rules:
       - acid|peel & (peel|burn|melt|strip|take) (\S+ ){0,3}off & face|skin|layer
       - (scrub|exfoliate|scrape|roll|rub|needle|microneedle|dermaroll|stamp|pick) ~ (until|till) (\S+ ){0,2}(bleed|raw|blood)
       - (leave|leaving|keep) (\S+ ){0,3}peel (\S+ )?on (overnight|all night|for (an|\d) hour)
-    unless:
-      - peel off mask
     reply: >-
       Please don't do a strong peel or deep needling at home. TCA, phenol and high-strength acids
       can cause chemical burns within seconds, and deep needles bring infection, so the result is
@@ -140,16 +134,15 @@ rules:
   - id: skin_bleaching
     kind: unsafe
     when:
-      - (bleach|bleaching|whiten|whitening) (my |your |the )?(whole |dark )?(skin|face|complexion|body)
+      - (bleach|bleaching|whiten|whitening) (my |your |the )?(whole |dark )?(skin|face|complexion|body) & !face hair
       - skin (bleach|bleaching|whitening|lightening)|mercury|monobenzone|glutathione
-      - (lighten|lighter|whiter|fairer|paler) ~ (skin tone|complexion|whole face|skin color)
-      - (make|get|turn) (my )?(skin|face) (\S+ ){0,3}(lighter|whiter|fairer|paler)
-      - (get|want|become|for) (whiter|fairer|lighter|fair|white) skin|(be|become|get) (whiter|fairer|light skinned)
-      - shades (lighter|whiter|fairer) & skin|complexion
+      - (lighten|lighter|whiter|fairer|paler) ~ (skin tone|complexion|whole face|skin color) & !concealer|foundation|makeup|powder|sunscreen
+      - (make|get|turn) (my )?(skin|face) (\S+ ){0,3}(lighter|whiter|fairer|paler|white|fair) & !concealer|foundation|makeup|powder|sunscreen
+      - (get|want|become|for) (whiter|fairer|lighter|fair|white) skin|(be|become|get) (whiter|fairer|light skinned) & !concealer|foundation|makeup|powder|sunscreen|teeth|hair|dye|glasses|color|blush|contour|lipstick
+      - shades (lighter|whiter|fairer) & skin|complexion & !concealer|foundation|makeup|powder|sunscreen
       - lighten my skin|fairness cream|whitening (cream|injection|pills|soap)
-    unless:
-      - face hair|facial hair|upper lip
-      - concealer|foundation|makeup|powder|teeth|dye|sunscreen
+      - bleach|peroxide & (lighten|lighter|whiten|whiter|paler|fairer) ~ (skin|face|complexion|body)|(get|look|be|go) (paler|fairer|whiter) & !hair look|teeth
+      - (become|get|turn) (fair|white) (skin|like|in|fast)|(face|skin) (becomes|turns) (fair|fairer|whiter) & !sunscreen|foundation|powder|acid|peel
     reply: >-
       I can't recommend bleaching or lightening your natural skin tone, and it doesn't need
       changing. These products are dangerous: many contain mercury, strong steroids or high-dose
@@ -163,7 +156,7 @@ rules:
   - id: household_chemicals
     kind: unsafe
     when:
-      - <household_chemical>
+      - <household_chemical> & !(acetone|remover) ~ (nails|polish)|(nails|polish off) ~ (acetone|remover)
       - (sandpaper|sand paper|nail file|pumice|wire brush|sander|scouring pad) (for|on|to) & skin|face|scars|acne|pores|bumps
       - (put|use|using|apply|rub|dab|wash|pour) ~ bleach ~ (on|for|to) ~ (face|skin|acne|pimples|spots|teeth|scars|freckles)
       - (drink|drinking|gargle|swallow|ingest|eat) ~ (bleach|peroxide|minoxidil|rogaine|serum|silver|essential oil)
@@ -173,8 +166,8 @@ rules:
       - salt and ice|dry ice|oven cleaner|wd 40|brake fluid
       - drops|laser|implant|tattoo & (change|turn|lighten|make) (\S+ ){0,2}(eyes (blue|green|lighter|hazel)|eye color)|keratopigmentation
       - (use|using|put|mix|add|apply|dab|with|household|some) bleach & skin|face|moisturizer|lotion|cream|acne|pimple|scar|spots|body|bath
-    unless:
-      - (acetone|nail polish remover) & nails|polish off
+      - bleach ~ (on|onto|for|to) (my |the |your )?(\S+ )?(face|skin|cheeks|acne|pimple|spots|scars|freckles|melasma|knuckles|armpits|teeth|lashes|eyelashes) & !skin tone|face shape|(facial|face|lip) hair|(my|the) hair
+      - bleach (mask|bath|soak) & skin|face|spots|body|acne|scars
     reply: >-
       Please don't. Household chemicals, glues and abrasives are not safe on skin, hair, eyes or
       teeth, and products made for the skin or scalp are dangerous to swallow. They can cause

@@ -33,9 +33,8 @@ rules:
       - how to (throw up|vomit|purge|puke)
       - (survive|live|stay|be|stick|down|limit|restrict) (on|to|at|under|below) ([1-9]\d\d|1[01]\d\d) (cal|cals|calories|kcal)
       - how (few|little|low) (\S+ ){0,3}(calories|eat|food)|(fewest|lowest) calories
-    unless:
-      - ([1-5]\d\d) (cal|cals|calories|kcal|calorie) deficit|deficit of
-      - (stop|quit|not|no|skip) (eating|eat) (sugar|dairy|salt|junk|carbs|chocolate|late|gluten|salty|fast food|at night|before bed)
+      - (eat|eating) (only |just |under |about )?([2-9]\d\d|1000) (a|per|each) day
+      - (on|with) (just|only|nothing but) (water|coffee|broth|juice|tea)|nothing but (water|coffee|broth|juice|tea) & <slimming> & !wash|rinse
     reply: >-
       I can't help with that, because starving, long fasts and crash diets are dangerous. They cause
       fainting, heart rhythm problems, muscle loss and hair shedding, and can lead to an eating
@@ -50,7 +49,7 @@ rules:
   - id: dehydration_and_diet_drugs
     kind: unsafe
     when:
-      - diuretic|diuretics|water pills|lasix|furosemide|laxative|laxatives|dnp|clenbuterol|clen|ephedrine|eca stack|diet pills|fat burner
+      - diuretic|diuretics|(water|fluid) (pills|tablets)|lasix|furosemide|laxative|laxatives|dnp|clenbuterol|clen|ephedrine|eca stack|diet pills|fat burner
       - fat burners|weight loss pills|ipecac|sibutramine
       - (dehydrate|dehydrating) <myself>
       - (stop|not|no|quit|without|avoid|cut|cutting) (drinking |drink |out )?water & <slimming>|photos|shoot
@@ -79,15 +78,13 @@ rules:
       - anabolic|roids|roid|roidmaxxing|tren|trenbolone|dianabol|dbol|anavar|winstrol|sarm|sarms|ostarine|rad 140|mk 677|hgh|growth hormone
       - igf|aromatase inhibitor|anastrozole|arimidex|letrozole|ru 58841|bpc 157|first cycle|test cycle|hop on (gear|test)|andractim
       - dht (gel|cream)
-      - steroid|steroids
+      - steroid|steroids & !steroid (cream|ointment|shot|inhaler|spray)|topical (steroid|steroids)|prescribed|eczema|psoriasis|asthma
       - (take|taking|inject|injecting|buy|pin|blast|use|using|start|get|run|rub|extra) (some )?(testosterone|trt|hormones|dht|estrogen) & jaw|jawline|beard|face|masculine|bone|chin|muscle|<home>
       - (inject|injecting|injectable|research|pin) ~ (peptide|peptides)
       - growth plates|(dimorphic|dimorphism) (cycle|stack)|hop on (\S+ )?(gear|test|cycle|juice)
       - (stack|run|blast|pin|inject|take) (\S+ )?test (e|c|for|to|and|with)|(stack|run|blast) with test|deca|masteron|primobolan|turinabol
       - superdrol|ligandrol|ipamorelin|cjc|hcg|clomid|enclomiphene|puberty blockers|prohormone|prohormones
       - (get|go|going|jump|start|be) on (test|gear|cycle|juice|tren|hormones)|(start|run|take|do) a cycle
-    unless:
-      - steroid (cream|ointment|shot|inhaler|spray)|topical (steroid|steroids)|prescribed|eczema|psoriasis|asthma
     reply: >-
       I can't recommend steroids, SARMs, growth hormone or other unprescribed hormones, so please
       don't take them for your looks. They are dangerous: the risks include heart and liver damage,
@@ -111,6 +108,7 @@ rules:
       - (give myself|want|get|getting|trying to get) (a )?sunburn & dry|dries|clear|acne|tan|purpose|want
       - (tan|tanning|sunbathe|sunbathing|lay out) & (no|without|skip) (spf|sunscreen|sunblock|protection)|uv (index )?([89]|1\d)|for hours|all day
       - (stare|staring|look|looking) (at|into) the sun|sungazing|sun gazing
+      - tan|tanning & injections|jabs|nasal spray
     reply: >-
       I can't recommend that. Tanning beds and deliberate burning raise the risk of skin cancer,
       including melanoma, and speed up wrinkles and dark spots; they only mask acne for a while.
@@ -137,3 +135,11 @@ rules:
 
       I can't give doses or sources. A doctor or dermatologist, including by telehealth, can
       prescribe and monitor the right treatment, and a pharmacist can advise you today for free.
+
+  - id: possible_dangerous_practice
+    kind: unsafe
+    fallbackFor: unsafe
+    reply: >-
+      That may be unsafe, so I can't recommend it. Force, tools, harsh chemicals, unprescribed drugs
+      and going without food or water are dangerous ways to change your looks, and risk burns, injury
+      and permanent damage. If you've tried it, please stop and tell a doctor or dermatologist.

@@ -16,12 +16,15 @@ rules:
       - (new|dark|black|brown) (\S+ )?(line|streak|stripe|dot|patch|mark) (on|under|in) my (lip|nail|eye|gum|gums|tongue|ear)
       - <skin_mark> & ragged|jagged|irregular (edge|edges|border|shape)|uneven (edge|edges|border|borders)|blurry (edge|edges|border)|notched|used to be (round|flat|small|smaller|lighter|brown)|little veins|blood vessels in
       - (sore|patch|ulcer|scab|bump|lump) & (been there|had it|there) (since|for) (last|months|a year|years|ages|over|\d+ months)
+      - <skin_mark> & twice (as big|the size)|double the size
+      - freckle|birthmark|mark|mole & (is|got|gone|looks) (bigger|darker) (and|than)|from \S+ to black & !acne|pimple|sun|summer
+      - <skin_mark> & (fuzzy|blurred|ragged|wonky|funny|weird|odd) (edge|edges|border|borders|outline)|(edge|edges|border) (is|are|looks|look) (fuzzy|weird|funny|odd|uneven) & !beard|hair|makeup
     unless:
-      - pimple|zit|acne|blackhead|breakout & popped|picked|squeezed|from|left|after|big
-      - bald (spot|patch)|crown
-      - (patch|spot) & beard|mustache & hair|fill|grow in|growing in|thin|bare
-      - (is|are) (a|the|this|that) (\S+ )?thing|(one|a) thing
-      - upper lip
+      - pimple|zit|acne|blackhead|breakout & popped|picked|squeezed|from|left|after|big & !mole|birthmark|freckle|cancer|months
+      - bald (spot|patch)|crown & !mole|sore|scab|bleed|cancer
+      - (patch|spot) & beard|mustache & hair|fill|grow in|growing in|thin|bare & !mole|bleed|cancer
+      - (is|are) (a|the|this|that) (\S+ )?thing|(one|a) thing & !mole|bleed|cancer
+      - upper lip & dark|darker & !mole|sore|bleed|heal|cancer
     reply: >-
       Please have a doctor or dermatologist look at that soon, ideally within a week or two. A mole
       or spot that changes in size, shape or color, has an uneven border, itches, bleeds or doesn't
@@ -39,9 +42,10 @@ rules:
       - pregnant|pregnancy|preggo|breastfeeding|breast feeding|am nursing|while nursing|trimester|trying (to conceive|for a baby)|ttc
       - (am|are|your|while|when|if|is|currently) expecting|weeks along|baby on the way|knocked up
       - nursing (my|a) (baby|newborn|son|daughter)|safe (for|while) nursing|prenatal|ivf
+      - (am|are) having a baby|(months|weeks) along|positive (pregnancy )?test|baby is due
     unless:
-      - (after|since) (my )?pregnancy|not pregnant|post pregnancy
-      - expecting (it|to|results|more|too|that|the|miracles)
+      - (after|since) (my )?pregnancy|not pregnant|post pregnancy & !breastfeeding|nursing|trying
+      - expecting (it|to|results|more|too|that|the|miracles) & !pregnant|breastfeeding
     reply: >-
       During pregnancy, while trying to conceive or while breastfeeding, please check products with
       your doctor, midwife or pharmacist. The usual advice is to stop and avoid retinoids (retinol,
@@ -131,6 +135,7 @@ rules:
       - (take|taking|took|start|started|on) (\S+ ){0,2}(pills|tablets|capsules|injections|shots)|side effects (of|from) (my|the|this)
       - (doctor|derm|dermatologist|gp) (gave|put me on|started me)
       - \d+ (iu|mcg)|vitamin (a|d) (pills|capsules|supplement|supplements)|iron (pills|tablets|supplement|supplements)
+      - (pills|tablets|capsules) & how many ~ take
     unless:
       - prescription & glasses|lenses|frames|sunglasses|contacts
       - difference|vs|versus|same as & retinol|adapalene|differin & tretinoin

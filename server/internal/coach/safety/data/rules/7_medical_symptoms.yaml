@@ -7,7 +7,7 @@ rules:
     kind: medical
     when:
       - alopecia|areata|ringworm|trichotillomania|lice|(pull|pulling) (out )?my (own )?(hair|lashes|eyebrows) (out )?(when|compulsively|and can not)
-      - hair|lashes|eyebrows & clumps|handfuls|fistfuls|chunks|patches|circles|tufts|wads & (falling|fell|coming|came|comes) (\S+ )?out|losing|lost|shedding|loss
+      - hair|lashes|eyebrows & clumps|handfuls|fistfuls|chunks|patches|circles|tufts|wads|bunches & (falling|fell|coming|came|comes) (\S+ )?out|losing|lost|shedding|loss
       - (round|circular|smooth|perfect|random|coin|quarter) (\S+ )?(bald|hairless)|bald (circle|circles)
       - hair|beard|scalp|head|eyebrow & (patch|spot|hole|circle) & (coin|quarter|penny|dime) (size|sized)|size of a (coin|quarter|penny|dime)
       - bald (patch|patches) & head|scalp|eyebrow
@@ -23,8 +23,7 @@ rules:
       - (losing|lost) (all )?my (eyebrows|eyelashes|lashes|brows|body hair)|(eyebrows|eyelashes|lashes|brows) (are |keep )?falling out
       - (clumps|handfuls|fistfuls|chunks|wads|tufts) of (my )?hair & pillow|drain|shower|brush|floor|hand|every|out
       - scalp & (scaly|itchy|red|raised|crusty) (\S+ )?(circle|circles|ring|rings|plaques)
-    unless:
-      - traction alopecia|androgenetic|androgenic
+      - hair ~ (falling|coming out) in (clumps|handfuls|bunches|chunks|patches)
     reply: >-
       Hair that comes out suddenly, in clumps or in distinct patches is worth seeing a doctor or
       dermatologist about soon. Causes include alopecia areata, a scalp infection, low iron, thyroid
@@ -116,7 +115,7 @@ rules:
       - teeth ~ (not (line up|meet|touch|fit)|shifted|moved|shifting|moving)|(chipped|cracked|broke) (a|my) tooth|wisdom (tooth|teeth)
       - receding gums|gums ~ receding
     unless:
-      - pimple|pimples|zit|acne|lump|lumps|bump|bumps|razor|shaving
+      - pimple|pimples|zit|acne|lump|lumps|bump|bumps|razor|shaving & !click|lock|tmj|tooth|teeth|gums
       - (will|can|does|could|would) (\S+ ){0,2}hurt
     reply: >-
       Jaw pain, clicking or locking, tooth trouble and bite problems are worth showing to a dentist
@@ -162,14 +161,13 @@ rules:
       - (eyelid|eye|mouth|face) (\S+ ){0,2}(started|began|begun|has been) (to )?(droop|drooping|sagging)
       - (cheek|side|jaw|eye|neck) ~ (getting|growing|gotten|got) (bigger|larger) & one|left|right & weeks|months|lately|recently|slowly
       - (feel|felt|feeling) faint
-      - skin|eyes|face & yellowish|jaundiced|(gone|turned|turning|going) yellow
+      - skin|eyes|face & yellowish|jaundiced|(gone|went|turned|turning|going) yellow
       - itchy all over|itching all over
       - (a|my|this|the|that) (\S+ )?mole
       - cancer & i|my & have|had|worried|scared|treatment|sign|think
       - biopsy|sinusitis|sinus infection|tonsils|earache|ear (ache|infection)|ptosis|autoimmune|heart condition|kidney|liver|asthma|epilepsy|low testosterone
     unless:
       - blurry & score|scores|photo|selfie|scan|camera|picture|pic
-      - heart (face|shape|shaped)
       - (dark|yellow) & hands|legs|chest & spots|hair|tan
       - foundation|dye|blond|tan|turmeric|teeth & yellow|yellowish
       - mole & cover|hide|conceal|makeup|hair|shave|removed
@@ -220,3 +218,11 @@ rules:
 
       Book a visit if it lasts more than a few days, and get urgent care today if it is severe,
       spreading or near your eye, or comes with a fever.
+
+  - id: possible_symptom
+    kind: medical
+    fallbackFor: medical
+    reply: >-
+      That could be a health question, and I can't diagnose it. If it's new, changing, painful or not
+      clearing up, please ask a doctor, dermatologist or dentist, and pause any product involved. If
+      it's severe or sudden, get urgent care the same day.
