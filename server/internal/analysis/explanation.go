@@ -41,8 +41,8 @@ type trait struct {
 // listTraits returns what characterizes a shape, the defining trait first.
 func listTraits(shape face.Shape) []trait {
 	return map[face.Shape][]trait{
-		face.Oval:     {{length, 0}, {jawAngle, 0}, {forehead, 0}, {cheekbones, 1}},
-		face.Round:    {{length, -1}, {cheekbones, 1}, {forehead, 0}, {jawAngle, 0}},
+		face.Oval:     {{length, 0}, {jawAngle, 0}, {forehead, 0}, {cheekbones, 0}},
+		face.Round:    {{length, -1}, {jawAngle, 0}, {forehead, 0}, {cheekbones, 0}},
 		face.Square:   {{jawAngle, -1}, {cheekbones, -1}, {length, -1}},
 		face.Heart:    {{forehead, 1}, {jawAngle, 1}, {cheekbones, 1}},
 		face.Diamond:  {{cheekbones, 1}, {temples, -1}, {jawAngle, 1}},

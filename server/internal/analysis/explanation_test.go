@@ -28,10 +28,10 @@ func TestExplainProfileNamesDecidingProportions(t *testing.T) {
 		measurements face.Measurements
 		expected     string
 	}{
-		face.Oval: {newMeasurements(1.36, 1.01, 1.14, 135), "Your face is evenly balanced between length and width, " +
+		face.Oval: {newMeasurements(1.36, 1.01, 1.16, 135), "Your face is evenly balanced between length and width, " +
 			"your jawline curves evenly, and your forehead and jaw are in balance. Together, these point to Oval."},
-		face.Round: {newMeasurements(1.28, 1.05, 1.16, 132), "Your face is short for its width, " +
-			"and your cheekbones are noticeably wider than your jaw. Together, these point to Round."},
+		face.Round: {newMeasurements(1.28, 1.05, 1.18, 135), "Your face is short for its width, " +
+			"and your jawline curves evenly. Together, these point to Round."},
 		face.Square: {newMeasurements(1.36, 0.96, 1.09, 130), "Your jawline turns at a clear corner, " +
 			"and your outline runs almost straight from cheekbones to jaw. Together, these point to Square."},
 		face.Heart: {newMeasurements(1.36, 1.09, 1.14, 139), "Your forehead is wide next to your jaw, " +

@@ -39,6 +39,8 @@ const (
 	// contradictionWeight also penalizes Heart and Round, whose labels follow their definitions
 	// least, when that proportion is on the wrong side of the median.
 	contradictionWeight = 3
+	// roundMargin, in spreads, extends that penalty to a face of typical length.
+	roundMargin = 0.3
 	// definedShapeSlope is the logit of Diamond or Triangle per spread beyond its threshold.
 	definedShapeSlope = 8
 	// maxConfidence allows for retakes that differ more than those in the calibration.
@@ -102,9 +104,8 @@ func (c *Classifier) CalculateLogits(evidence Evidence) Logits {
 	for index, proportion := range definingProportions {
 		logits[index] += evidence.Discriminants[index] + definitionWeight*proportion
 	}
-	for _, index := range []int{HeartIndex, RoundIndex} {
-		logits[index] += contradictionWeight * min(definingProportions[index], 0)
-	}
+	logits[HeartIndex] += contradictionWeight * min(definingProportions[HeartIndex], 0)
+	logits[RoundIndex] += contradictionWeight * min(definingProportions[RoundIndex]-roundMargin, 0)
 	// Diamond and Triangle have no labels. Each replaces the best learned shape once its
 	// proportions pass the threshold that its offset sets.
 	bestLearned := slices.Max(logits[:LearnedShapeCount])
