@@ -6,7 +6,7 @@ export const SCORE_DESCRIPTIONS: Record<ScoreName, string> = {
   potential:
     'Your Overall score with what care and grooming can change: more even-looking skin, and a little more definition at the jaw and cheekbones. It’s never below Overall.',
   symmetry:
-    'How closely your eyes, brows, nose and mouth mirror each other, once the tilt and turn of your head are taken out. Every face differs a little from side to side, and side lighting adds to it.',
+    'How closely your eyes, brows and nose mirror each other, once the tilt and turn of your head are taken out. Every face differs a little from side to side, and side lighting adds to it.',
   skinQuality:
     'How even the color and texture of your cheeks and forehead look, compared only with your own skin tone. Lighting affects it, and it isn’t a skin health check.',
   jawline:
