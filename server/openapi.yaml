@@ -40,7 +40,7 @@ paths:
     post:
       operationId: askCoach
       summary: Answer a message to the coach
-      description: No text is stored or logged. A `distress` reply is never counted or refused.
+      description: No text is stored or logged. A reply to distress or an emergency is never counted or refused.
       parameters:
         - $ref: '#/components/parameters/InstallId'
         - $ref: '#/components/parameters/UtcOffsetMinutes'
