@@ -2,6 +2,7 @@ package raster
 
 import (
 	"image"
+	"slices"
 
 	"gonum.org/v1/gonum/spatial/r2"
 	"gonum.org/v1/gonum/spatial/r3"
@@ -15,6 +16,8 @@ type Image struct {
 	toStored      Frame
 	// toSRGB maps Y, Cb and Cr, with the chroma centered on zero, to sRGB from 0 to 255.
 	toSRGB *r3.Mat
+	// chromaBuffer is reused by each call to SampleRGB.
+	chromaBuffer []float32
 }
 
 func newImage(planes [3]*plane, orientation int, gamut *r3.Mat) *Image {
@@ -54,25 +57,42 @@ func (m *Image) SampleLuma(frame Frame, size image.Point) []float32 {
 }
 
 // SampleRGB writes frame to output as three row-major planes of the given size: red, green and
-// blue, multiplied by gain and clamped from 0 to 1.
+// blue, multiplied by gain and clamped from 0 to 1. As in a JPEG, each 2×2 block shares its
+// chroma, which halves the cost.
 func (m *Image) SampleRGB(frame Frame, size image.Point, gain float64, output []float32) {
 	pixelCount := size.X * size.Y
-	var channels [3][]float32
-	var weights [3][3]float32
-	for channel, source := range m.planes {
-		channels[channel] = output[channel*pixelCount:][:pixelCount]
-		source.sample(m.toStored.MapFrame(frame), size, channels[channel])
-		for column := range 3 {
-			weights[channel][column] = float32(m.toSRGB.At(channel, column) * gain / 255)
+	luma := output[:pixelCount]
+	m.planes[0].sample(m.toStored.MapFrame(frame), size, luma)
+	cb, cr, chromaWidth := m.sampleChroma(frame, size)
+
+	// Red is last, because it overwrites the luma.
+	for _, channel := range []int{2, 1, 0} {
+		getWeight := func(column int) float32 { return float32(m.toSRGB.At(channel, column) * gain / 255) }
+		lumaWeight, cbWeight, crWeight := getWeight(0), getWeight(1), getWeight(2)
+		for y := range size.Y {
+			lumaRow, outputRow := luma[y*size.X:][:size.X], output[channel*pixelCount+y*size.X:][:size.X]
+			cbRow, crRow := cb[y/2*chromaWidth:][:chromaWidth], cr[y/2*chromaWidth:][:chromaWidth]
+			for block := range cbRow {
+				chroma := cbWeight*(cbRow[block]-128) + crWeight*(crRow[block]-128)
+				left, right := 2*block, min(2*block+1, size.X-1)
+				outputRow[left], outputRow[right] =
+					clampUnit(lumaWeight*lumaRow[left]+chroma), clampUnit(lumaWeight*lumaRow[right]+chroma)
+			}
 		}
 	}
-	first, second, third := channels[0], channels[1], channels[2]
-	for index, y := range first {
-		cb, cr := second[index]-128, third[index]-128
-		first[index] = clampUnit(weights[0][0]*y + weights[0][1]*cb + weights[0][2]*cr)
-		second[index] = clampUnit(weights[1][0]*y + weights[1][1]*cb + weights[1][2]*cr)
-		third[index] = clampUnit(weights[2][0]*y + weights[2][1]*cb + weights[2][2]*cr)
-	}
+}
+
+// sampleChroma returns one Cb and one Cr value for each 2×2 block of a grid of the given size.
+func (m *Image) sampleChroma(frame Frame, size image.Point) (cb, cr []float32, width int) {
+	blocks := size.Add(image.Pt(1, 1)).Div(2)
+	// With an odd size, the last blocks extend beyond the frame.
+	covered := NewRectangleFrame(0, 0, float64(2*blocks.X)/float64(size.X), float64(2*blocks.Y)/float64(size.Y))
+	stored, blockCount := m.toStored.MapFrame(frame.MapFrame(covered)), blocks.X*blocks.Y
+	m.chromaBuffer = slices.Grow(m.chromaBuffer[:0], 2*blockCount)
+	cb, cr = m.chromaBuffer[:blockCount], m.chromaBuffer[blockCount:2*blockCount]
+	m.planes[1].sample(stored, blocks, cb)
+	m.planes[2].sample(stored, blocks, cr)
+	return cb, cr, blocks.X
 }
 
 // clampUnit uses comparisons because the built-in min and max, which handle NaN, are slower.
