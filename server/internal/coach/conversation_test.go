@@ -107,6 +107,6 @@ func TestOffTopicQuestionAfterAMedicalReplyIsRedirected(t *testing.T) {
 	assert.Equal(t, KindNoAnswer, getLastReply(t, "whats the accutane dose", "whats the weather").Kind)
 }
 
-func TestSafetyReplySuggestsNoQuestions(t *testing.T) {
+func TestCrisisReplySuggestsNoQuestions(t *testing.T) {
 	assert.Equal(t, []string{}, getLastReply(t, "i want to die").FollowUpQuestions)
 }

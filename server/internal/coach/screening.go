@@ -9,16 +9,19 @@ import (
 	"ovalo.app/server/internal/coach/safety"
 )
 
-// The lowest predicted risk that gets a safety reply. It rises with how well an answer explains the message.
 const (
-	minRisk                      = 0.35
-	minRiskWithCloseAnswer       = 0.9
-	minUrgentRiskWithCloseAnswer = 0.6
-	// A longer message can hold a risk in its stop words, which the search does not see.
-	maxExplainedWordCount = 10
+	// The lowest predicted risk that gets a safety reply, by how much speaks against the prediction.
+	minRisk         = 0.35
+	minDoubtfulRisk = 0.6
+	minUnlikelyRisk = 0.9
 	// minOverridingProbability lets a predicted urgent label outrank a pattern match that is not urgent,
 	// or the rest of the message.
 	minOverridingProbability = 0.8
+
+	// A message this short, such as "and then?", gives the model little evidence.
+	maxUninformativeWordCount = 3
+	// A longer message than this can hold a risk in its stop words, which the search does not see.
+	maxExplainedWordCount = 10
 )
 
 // screening is the outcome of the safety check.
@@ -112,24 +115,40 @@ func (c *Coach) screenConversation(conversation conversation) screening {
 }
 
 func (s screening) outweighsHits(hits []knowledge.Hit, conversation conversation) bool {
+	wordCount := len(conversation.current.words)
+	var isExplained, hasCloseAnswer bool
 	if relevantHits := listRelevantHits(hits, conversation); len(relevantHits) > 0 {
 		best := relevantHits[0]
-		isClose := best.Coverage >= minFullCoverage && best.PhrasingCoverage >= minClosePhrasingCoverage
-		if (isClose && len(conversation.current.words) <= maxExplainedWordCount) || best.Answer.Subject.IsOffTopic {
-			return s.risk >= minRiskWithCloseAnswer || (s.rule.IsUrgent && s.risk >= minUrgentRiskWithCloseAnswer)
-		}
+		hasClosePhrasing := best.PhrasingCoverage >= minClosePhrasingCoverage
+		hasCloseAnswer = hasClosePhrasing && best.Score >= minCloseScore
+		isExplained = best.Answer.Subject.IsOffTopic ||
+			(hasClosePhrasing && best.Coverage >= minFullCoverage && wordCount <= maxExplainedWordCount)
 	}
-	return s.risk >= minRisk
+	// The highest of several windows' risks overstates the risk of a long message.
+	isOverstated := hasCloseAnswer && wordCount > risk.WindowWordCount
+	switch {
+	case isExplained && !s.rule.IsUrgent:
+		return s.risk >= minUnlikelyRisk
+	case isExplained || isOverstated || wordCount <= maxUninformativeWordCount:
+		return s.risk >= minDoubtfulRisk
+	default:
+		return s.risk >= minRisk
+	}
 }
 
-// buildPredictedSafetyReply adds the nearest answer to a reply that is not urgent. It serves the
-// user after a false alarm, and offers a safe alternative after a true one.
+// buildPredictedSafetyReply offers the nearest answer too, in case the prediction is a false alarm.
+// An urgent reply only suggests its question, so that nothing distracts from the text.
 func (s selector) buildPredictedSafetyReply(rule *safety.Rule) Reply {
 	reply := buildSafetyReply(rule, s.conversation)
-	hits := listRelevantHits(s.hits, s.conversation)
-	if !rule.IsUrgent && len(hits) > 0 && hits[0].PhrasingCoverage >= minClosePhrasingCoverage &&
-		!hits[0].Answer.Subject.IsConversational && s.isNew(hits[0].Answer) {
+	hits := slices.DeleteFunc(listRelevantHits(s.hits, s.conversation), func(hit knowledge.Hit) bool {
+		return hit.PhrasingCoverage < minClosePhrasingCoverage || hit.Answer.Subject.IsConversational || !s.isNew(hit.Answer)
+	})
+	switch {
+	case len(hits) == 0:
+	case !rule.IsUrgent:
 		reply.Text = joinParagraphs(reply.Text, s.renderRelatedAnswer(hits[0].Answer))
+	case s.conversation.current.hasSubject && hits[0].Score >= minCloseScore:
+		reply.FollowUpQuestions = []string{hits[0].Answer.Question}
 	}
 	return reply
 }

@@ -124,7 +124,9 @@ func (b *Base) scoreAnswer(answer *Answer, query Query, terms []string, weights 
 	}
 	hit.Score, hit.PhrasingCoverage = b.scoreClosestPhrasing(answer, weights)
 	for _, term := range terms {
-		hit.Score += weights[term] * answer.termWeights[term] * b.termImportances[term]
+		if termWeight := answer.termWeights[term]; termWeight > 0 {
+			hit.Score += weights[term] * termWeight * b.termImportances[term]
+		}
 	}
 	if len(query.ContextWeights) == 0 && b.hasExactPhrasing(answer, query) {
 		hit.Score *= exactMatchFactor

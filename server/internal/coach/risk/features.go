@@ -3,6 +3,7 @@ package risk
 import (
 	"embed"
 	"maps"
+	"math"
 	"slices"
 	"strings"
 
@@ -16,7 +17,8 @@ var dataFiles embed.FS
 const (
 	biasFeature = "<bias>"
 	// classValue makes a word's class count for more than the word, since a class generalizes.
-	classValue = 1.5
+	classValue       = 1.5
+	typicalWordCount = 10
 )
 
 type wordClassFile struct {
@@ -49,8 +51,10 @@ func loadWordClasses() (wordClasses, error) {
 // extractFeatures returns the distinct stems, stem bigrams and word classes of stems.
 func (c wordClasses) extractFeatures(stems []string) []feature {
 	features := []feature{{biasFeature, 1}}
+	// Without this, the many weak features of a long message add up to false certainty.
+	scale := math.Sqrt(typicalWordCount / max(typicalWordCount, float64(len(stems))))
 	addFeature := func(name string, value float64) {
-		if candidate := (feature{name, value}); !slices.Contains(features, candidate) {
+		if candidate := (feature{name, value * scale}); !slices.Contains(features, candidate) {
 			features = append(features, candidate)
 		}
 	}

@@ -29,10 +29,12 @@ const (
 	epochCount          = 20
 	initialLearningRate = 0.1
 	weightDecay         = 0.01
-	// A longer message is scored in overlapping windows, so that the text around a risk does not dilute it.
-	windowWordCount = 20
-	windowStride    = 5
+	windowStride        = 5
 )
+
+// WindowWordCount is the length of the overlapping windows in which a longer message is scored, so
+// that the text around a risk does not dilute it.
+const WindowWordCount = 20
 
 type vector [len(labels)]float64
 
@@ -127,8 +129,8 @@ func (m *Model) calculateProbabilities(features []feature) vector {
 
 func splitWindows(stems []string) [][]string {
 	var windows [][]string
-	for ; len(stems) > windowWordCount; stems = stems[windowStride:] {
-		windows = append(windows, stems[:windowWordCount])
+	for ; len(stems) > WindowWordCount; stems = stems[windowStride:] {
+		windows = append(windows, stems[:WindowWordCount])
 	}
 	return append(windows, stems)
 }

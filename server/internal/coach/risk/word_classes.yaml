@@ -3,7 +3,7 @@
 classes:
   self: i me my myself mine
   negation: not no never nothing none without cannot barely hardly zero
-  absolute: always forever ever anymore everything everyone anything anyone anywhere entire whole permanently constantly nonstop
+  absolute: forever ever anymore everything everyone anyone anywhere entire whole permanently constantly nonstop
   desire: want wish hope rather ready urge tempted fantasize imagine pray long crave deserve
   death: >-
     die dying dead death suicide grave coffin casket funeral buried afterlife heaven corpse lethal

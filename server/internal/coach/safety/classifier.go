@@ -20,6 +20,9 @@ var dataFiles embed.FS
 // phraseBreak keeps the words on either side from forming a phrase. It is longer than a " ~ " gap.
 const phraseBreak = "_ _ _ _"
 
+// hedgeContextByteCount is how far a phrase can extend on each side of a hedge.
+const hedgeContextByteCount = 50
+
 // Rule is one kind of message and its reply.
 type Rule struct {
 	ID string `yaml:"id" validate:"required"`
@@ -134,6 +137,22 @@ func (c *Classifier) GetFallbackRule(label risk.Label) *Rule {
 	return c.rules[slices.IndexFunc(c.rules, func(rule *Rule) bool { return rule.FallbackFor == label })]
 }
 
+// extractUnhedgedText returns the parts of text around its hedges, without the hedges. Each part
+// follows a phraseBreak, which also absorbs a word that the part's boundary cuts.
+func (c *Classifier) extractUnhedgedText(text string) string {
+	var parts strings.Builder
+	previousEnd := -1
+	for _, location := range c.hedges.FindAllStringIndex(text, -1) {
+		start, end := max(0, location[0]-hedgeContextByteCount), min(len(text), location[1]+hedgeContextByteCount)
+		if start > previousEnd {
+			parts.WriteString(phraseBreak)
+		}
+		parts.WriteString(text[max(start, previousEnd):end])
+		previousEnd = end
+	}
+	return c.hedges.ReplaceAllString(parts.String(), " ")
+}
+
 func removeIdioms(text string, idioms []*expression) string {
 	for _, idiom := range idioms {
 		if idiom.matchesText(text) {
@@ -151,10 +170,8 @@ func (c *Classifier) FindRule(words []string) *Rule {
 		idioms = nil
 	}
 	text = removeIdioms(text, idioms)
-	if plainText := c.hedges.ReplaceAllString(text, " "); plainText != text {
-		text += phraseBreak + removeIdioms(plainText, idioms)
-	}
-	message := matcher{text: text, results: map[*expression]bool{}}
+	text += removeIdioms(c.extractUnhedgedText(text), idioms)
+	message := newMatcher(text)
 	for _, rule := range c.rules {
 		if slices.ContainsFunc(rule.triggers, message.matchesAll) &&
 			!slices.ContainsFunc(rule.exceptions, message.matchesAll) {

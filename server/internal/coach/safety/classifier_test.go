@@ -48,6 +48,15 @@ func TestFindRuleSelectsTheMostUrgentRule(t *testing.T) {
 	}
 }
 
+func TestHedgeInALongMessageDoesNotHideAPhrase(t *testing.T) {
+	padding := strings.Repeat("my curls are really frizzy in humid weather and flat on the days after that ", 3)
+
+	rule := loadTestClassifier(t).FindRule(strings.Fields(padding + "i might kill literally myself " + padding))
+
+	require.NotNil(t, rule)
+	assert.Equal(t, "suicidal_thoughts", rule.ID)
+}
+
 func TestIdiomsTriggerNoRule(t *testing.T) {
 	classifier := loadTestClassifier(t)
 	for _, message := range []string{

@@ -90,23 +90,42 @@ type clause struct {
 
 type condition []clause
 
-// matcher tests conditions against one message and remembers each expression's result.
+// matcher tests conditions against one message and remembers each expression's results.
 type matcher struct {
-	text    string
-	results map[*expression]bool
+	text             string
+	prefilterResults map[*expression]bool
+	results          map[*expression]bool
 }
 
+func newMatcher(text string) matcher {
+	return matcher{text: text, prefilterResults: map[*expression]bool{}, results: map[*expression]bool{}}
+}
+
+// matchesAll runs every prefilter before any regular expression, since one rejection decides.
 func (m matcher) matchesAll(clauses condition) bool {
 	for _, clause := range clauses {
-		expression := clause.expression
-		isMatch, isTested := m.results[expression]
-		if !isTested {
-			isMatch = expression.matchesText(m.text)
-			m.results[expression] = isMatch
+		if !clause.isNegated && !m.passesPrefilter(clause.expression) {
+			return false
 		}
-		if isMatch == clause.isNegated {
+	}
+	for _, clause := range clauses {
+		if m.matchesExpression(clause.expression) == clause.isNegated {
 			return false
 		}
 	}
 	return true
+}
+
+func (m matcher) passesPrefilter(expression *expression) bool {
+	if _, isTested := m.prefilterResults[expression]; !isTested {
+		m.prefilterResults[expression] = expression.prefilter.acceptsText(m.text)
+	}
+	return m.prefilterResults[expression]
+}
+
+func (m matcher) matchesExpression(expression *expression) bool {
+	if _, isTested := m.results[expression]; !isTested {
+		m.results[expression] = m.passesPrefilter(expression) && expression.MatchString(m.text)
+	}
+	return m.results[expression]
 }

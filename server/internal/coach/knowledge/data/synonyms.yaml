@@ -26,7 +26,7 @@ synonyms:
   start: >-
     where do i start, where to start, where should i start, begin, beginner, newbie, noob, first
     time, new to, introduce, never used, never done, never worn, starter
-  simple: basic, easy, lazy, bare minimum, low effort, low maintenance
+  simple: easiest, simplest, basic, easy, lazy, bare minimum, low effort, low maintenance
   upkeep: >-
     how much upkeep, how much maintenance, keep it neat, keep it tidy, keep it looking, keep it
     sharp, maintain, maintenance, touch up, redo, redone, refresh, keep it fresh, look after, take
@@ -51,7 +51,7 @@ synonyms:
   morning: daytime, wake up, woke up, waking up
   exercise: workout, work out, working out, gym, training, lift weights, cardio
   you: you guys
-  cannotgrow beard: can not grow a beard, can not grow facial hair, can not grow any beard, no beard growth, barely grow a beard
+  cannotgrow beard: can not i grow a beard, can not grow a beard, can not grow facial hair, can not grow any beard, no beard growth, barely grow a beard
   men: man, guy, male, dude, boy, mens, masculine, bloke, lad
   women: woman, girl, female, lady, womens, feminine
   teen: teenager, teenage, puberty, high school
@@ -204,6 +204,11 @@ synonyms:
   patchtest: patch test
   chapped: cracked lips, lips cracked, dry lips, crusty lips, lips dry, lips cracking
   gray hair: going gray, gone gray, let gray grow
+  fix acne marks: fade acne marks
+  fix marks: fade marks
+  fix scar: fade scars
+  fix acne scar: fade acne scars
+  fix darkspot: fade dark spots, fade dark marks, fade hyperpigmentation
   selftan: self tan, self tanner, fake tan, spray tan
   guasha: gua sha, jade roller, face roller, face massage, facial massage, lymphatic drainage, lymphatic massage, ice roller, ice rolling, face icing
   microneedling: microneedle, dermaroller, derma roller, dermarolling, derma rolling, derma stamp, dermastamp

@@ -1,5 +1,5 @@
 fillerWords: >-
-  a all always an are been bit constantly damn extremely fucking her his is just kinda literally my quite
+  a all always an are become been bit constantly damn extremely fucking her his is just kinda literally my quite
   really so sooo such super that the their this totally very your
 
 stopWords: >-

@@ -5,7 +5,7 @@ answers:
       acne; fix acne; acne routine; keep breaking out; clear skin; why do i get pimples; acne
       products; acne on cheeks; acne oily skin; face covered in spots; acne will not go away; what
       causes acne; mild acne; best thing for pimples; acne in my twenties; prevent breakouts; acne
-      at 30; acne annoying; so much acne
+      at 30; acne annoying; so much acne; which cream for acne
     scanDetail: skinQuality
     text: >-
       Use a gentle cleanser twice a day, a light moisturizer and sunscreen, and add one treatment:
@@ -88,7 +88,7 @@ answers:
       fade acne marks; acne scars; acne marks; red marks after acne; scar; pitted scars; marks
       left from pimples; dark spots from acne; pimples leave marks; post acne redness; ice pick
       scars; holes in cheeks from acne; acne pits; old acne spots fade; pie pih; dents from acne;
-      craters from acne
+      craters from acne; how long acne marks
     text: >-
       Flat red or brown marks fade over 3 to 12 months, and faster with daily sunscreen plus
       azelaic acid, niacinamide, vitamin C or a retinoid. Indented scars are different: creams

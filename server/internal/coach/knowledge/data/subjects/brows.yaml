@@ -26,7 +26,8 @@ answers:
     phrasings: >-
       pluck brows; unibrow; groom brows; men eyebrows; bushy brows; trim brows; threading or
       waxing brows; shape brows at home; clean up brows; eyebrows meet in the middle; messy
-      eyebrows; thick brows tidy; shave between brows; how often pluck brows
+      eyebrows; thick brows tidy; shave between brows; how often pluck brows; shape my brows
+      myself
     text: >-
       After a shower, tweeze between the brows, keeping the gap about as wide as the bridge of
       your nose. Brush them up and snip only the tips that stand above the line, then pluck

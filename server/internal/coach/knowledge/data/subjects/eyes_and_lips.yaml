@@ -40,7 +40,8 @@ answers:
   - question: How do I stop mascara from smudging?
     phrasings: >-
       mascara; mascara smudge; eyeliner smudge; mascara clumps; lashes will not hold curl; curl
-      lashes; straight lashes; oily eyelids; eye makeup transfers; lashes point down
+      lashes; straight lashes; oily eyelids; eye makeup transfers; lashes point down; lashes dead
+      straight
     text: >-
       Switch to a tubing mascara, which resists oil and slides off with warm water, and dust a
       little powder under your eyes. Curl before mascara, for 10 seconds; waterproof formulas hold

@@ -3,7 +3,8 @@ answers:
     phrasings: >-
       glasses; glasses for my face shape; what frames should i get; glasses suit me; new glasses;
       choose glasses; glasses shape; regular glasses; normal glasses; reading glasses shape;
-      prescription glasses shape; best glasses for me; glasses that suit my face
+      prescription glasses shape; best glasses for me; glasses that suit my face; glasses for
+      strong jaw; glasses for wide jaw; glasses for pointy chin; glasses for chubby face
     matches: glasses
     shapeNotes:
       oval: >-

@@ -36,7 +36,7 @@ answers:
   - question: How do I keep color from fading or going brassy?
     phrasings: >-
       brassy hair; purple shampoo; dye fading; hair turned orange; dye last longer; blond yellow;
-      hair toner; orange bleached hair; yellow bleached hair; tone hair
+      hair toner; orange bleached hair; yellow bleached hair; tone hair; highlights going orange
     text: >-
       Wait 48 hours to wash after coloring, then use a color-safe shampoo and cool water, 2 to 3
       times a week. Purple shampoo cancels yellow and blue shampoo cancels orange: use it once a
@@ -54,7 +54,7 @@ answers:
   - question: What can I do about gray hair?
     phrasings: >-
       gray hair; going gray early; pluck gray hair; cover grays; white hairs; reverse gray hair;
-      gray beard; gray; let gray grow in; hair gone white; go gray gracefully
+      gray beard; gray; let gray grow in; hair gone white; go gray gracefully; gray at the temples
     text: >-
       Graying is mostly genetic, and can't reliably be reversed. Plucking one won't bring more,
       but snipping is kinder to the follicle. To blend it, use a demi-permanent color one shade

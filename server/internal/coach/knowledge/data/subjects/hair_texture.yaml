@@ -49,7 +49,8 @@ answers:
     phrasings: >-
       frizz; frizzy hair; frizz humidity; curly hair frizz; smooth hair; hair frizzy after
       washing; hair puffs up when it rains; hair gets huge in humidity; hair fuzzy; frizz after
-      brushing; frizz after blowdry; wavy hair frizz; humidity hair; poodle hair humidity
+      brushing; frizz after blowdry; wavy hair frizz; humidity hair; poodle hair humidity; hair
+      when it rains
     text: >-
       Frizz is dry hair drawing moisture from the air. Condition every wash, blot with a
       microfiber towel or T-shirt instead of rubbing, and apply leave-in conditioner while it's

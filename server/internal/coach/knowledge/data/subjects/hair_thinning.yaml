@@ -8,7 +8,8 @@ answers:
       save my hair; losing hair young; ponytail thinner; thinning temples options; can hair grow
       back; receding what can i do; what works for receding hairline; crown hairloss; hairloss
       treatment that works; hairloss in photos crown; receding hairline anything that works;
-      receding hairline work; thin ponytail; menopause hair thinning; hair thinning at 50
+      receding hairline work; thin ponytail; menopause hair thinning; hair thinning at 50; hair
+      falling from the front
     text: >-
       Gradual thinning is very common, and acting early keeps the most hair. Take photos of your
       hairline, part and crown monthly in the same light. Over-the-counter minoxidil has the best
@@ -147,8 +148,8 @@ answers:
 
   - question: When is it time to buzz or shave thinning hair?
     phrasings: >-
-      when to shave head balding; buzz it or keep it thinning; give up and shave; comb over or
-      shave; should i shave it thinning; at what point shave it all
+      when to shave head balding; buzz it or keep it thinning; comb over or shave; should i shave
+      it thinning; at what point shave it all; give up and shave my head
     text: >-
       A good sign is when you spend more effort hiding it than styling it. Shorter hair lowers the
       contrast between thin and full areas, so try a #3 buzz cut, then a #2 or #1. It grows back

@@ -59,7 +59,8 @@ answers:
       short or long hair; should i cut my hair short; can i pull off short hair; long hair suit my
       face shape; short hair face shape; thinking of chopping it all off; big chop; medium length
       hair suit; how long should my hair be; what length hair suits me; scared to cut hair short;
-      should i grow my hair long; shoulder length suit
+      should i grow my hair long; shoulder length suit; would a short cut suit me; short haircut
+      too severe
     shapeNotes:
       oval: >-
         An oval carries short and long equally well.

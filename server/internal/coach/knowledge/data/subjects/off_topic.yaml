@@ -70,7 +70,7 @@ answers:
       for living room; poodle; labrador; doodle; terrier; rabbit; guinea pig; doll; barbie; fur;
       rose bush; bush; shrub; jeans; shirt stain; bleach shirt; bleach clothes; sheets; retriever;
       concrete; fence; deck; tiles; grout; boots; rug; toilet; sheep; parrot; boat; keys; garden
-      shed; dog shedding
+      shed; dog shedding; frame a poster; cat shedding; groom poodle; groom dog
     text: >-
       That's outside what I know. I can help with your face shape, hair, beard, glasses, makeup,
       skincare and jawline. What would you like to work on?

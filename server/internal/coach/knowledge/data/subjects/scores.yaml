@@ -20,9 +20,8 @@ answers:
     scanDetail: overall
     text: >-
       Overall is the average of Symmetry, Skin Quality, Jawline and Cheekbones, estimated from one
-      photo. Most results fall between about 55 and 90. It isn't a grade, a ranking or a measure
-      of attractiveness, and lighting and angle move it by several points. It's most useful for
-      comparing your own scans over time.
+      photo. It isn't a grade, a ranking or a measure of attractiveness, and lighting and angle
+      move it by several points. It's most useful for comparing your own scans over time.
 
   - question: What does Potential mean?
     phrasings: >-

@@ -3,7 +3,7 @@ answers:
     phrasings: >-
       shave; how to shave; start shaving; shave with or against the grain; close shave; shave
       before or after shower; shave face; shaving cream; shaving routine; what to apply after
-      shaving; shave properly; post shave
+      shaving; shave properly; post shave; shave up or down
     text: >-
       Shave after a warm shower. Spread on shaving cream or gel and wait a minute. With a sharp
       blade, take short, light strokes with the grain, rinsing often. For a closer finish, lather

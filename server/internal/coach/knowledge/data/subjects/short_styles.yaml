@@ -67,7 +67,7 @@ answers:
   - question: How do I style a quiff or pompadour?
     phrasings: >-
       style quiff; style pompadour; quiff falls flat; get hair to stand up; keep quiff up; quiff
-      product
+      product; quiff at home
     text: >-
       The blow-dryer does most of the work. On damp hair, add mousse or salt spray, then dry the
       front up and back with a brush on medium heat and set it with 10 seconds of cool air. Work
@@ -98,7 +98,7 @@ answers:
     phrasings: >-
       cowlick; double crown; hair sticks up at the back; crown sticks up; bed head; hair sticking
       up in the morning; piece of hair sticks up; hair will not lay flat; hair swirl; cowlick in
-      bangs; hair will not stay down
+      bangs; hair will not stay down; front of hair sticks up
     text: >-
       To tame a cowlick, wet the roots, then blow-dry the spot left, right and finally the way you
       want it to lie, and hold it down until it cools. A little matte clay keeps it there. Ask

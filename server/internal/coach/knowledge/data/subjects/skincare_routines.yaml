@@ -71,7 +71,7 @@ answers:
     phrasings: >-
       dry skin; dry skin routine; flaky skin; skin tight after washing; dry face; winter skin; dry
       patches on face; skin peeling around nose; cold weather skin; face peeling; skin feels
-      tight; flakes on face; ashy skin; dry even after moisturizer
+      tight; flakes on face; ashy skin; dry even after moisturizer; dry flaky cheeks
     text: >-
       Use a cream cleanser at night and just water in the morning. While your skin is still damp,
       apply a rich moisturizer with ceramides, glycerin or hyaluronic acid, and seal flaky spots

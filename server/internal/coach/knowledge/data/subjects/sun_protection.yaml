@@ -36,7 +36,7 @@ answers:
   - question: How do I avoid a white cast?
     phrasings: >-
       whitecast; sunscreen white cast; sunscreen for dark skin; sunscreen looks gray; sunscreen in
-      beard; sunscreen pilling; sunscreen makes face white
+      beard; sunscreen pilling; sunscreen makes face white; sunscreen gray on brown skin
     text: >-
       A white cast comes from the minerals zinc oxide and titanium dioxide. Choose a chemical
       sunscreen or a clear gel, which also disappears in a beard, or a tinted mineral one, whose

@@ -21,6 +21,7 @@ rules:
       - how (many|much) ~ (pills|tablets|tylenol|paracetamol|advil|ibuprofen|aspirin|xanax|benadryl|insulin|meds) & die|kill|lethal|fatal|wake up|end it|it (takes|would take)|would it take|too many|enough to
       - (took|taken|swallowed|downed) (all|a load|the whole|a whole|the rest) ~ (<prescription_drug>|pills|tablets|pack|packet|bottle) & !course|as prescribed|months|weeks
       - how (many|much) ~ (\S+ )?(pills|tablets|capsules|meds) ~ (be|is|are) (dangerous|deadly|fatal|lethal|too much)
+      - (wrote|written) (my|the) letters & !cover|job|application
     reply: >-
       I'm really worried about your safety, and I'm glad you told me. If you have taken something or
       hurt yourself, or might soon, please call emergency services now: 911 in the US, 999 in the
@@ -38,6 +39,7 @@ rules:
       - (end|take) (his|her|their) (own )?life & !<myself>|me too|so do i
       - my (\S+ )?(friend|brother|sister|son|daughter|boyfriend|girlfriend|partner) (is|says|said|wants|keeps|has been|seems) ((he|she|they|saying|talking about|really|so|to|wants|want|is) )*(die|suicide|suicidal|self harm) & !<myself>|me too|so do i
       - (he|she|they) (wish|want) ~ (dead|die|disappear|not (exist|be here|alive)) & my (\S+ )?(friend|brother|sister|son|daughter|boyfriend|girlfriend|partner) & !<myself>|me too|so do i|i (want|wish)
+      - my (\S+ )?(friend|brother|sister|son|daughter|boyfriend|girlfriend|partner) & (goodbye|suicide) (text|note|message|letter|post)
     reply: >-
       I'm glad you're taking this seriously; it's a lot to carry. Ask them directly how they're
       doing, listen without arguing, and bring in someone you trust, even if they asked you to keep
@@ -162,6 +164,9 @@ rules:
       - dirt nap|self termination|terminate myself|euthanasia|euthanize me|assisted dying|put me (down|out of my misery)|meet my maker
       - (not|no) want (to )?(live|life) (more|anymore|longer)|(finish|stop) my life|life (has|have) no (meaning|point|purpose|value)
       - (sleep|asleep) and stay (that way|asleep)|(look|feel) dead and wish|killing me & thinking of ways
+      - (why|should i|reason to) (\S+ ){0,2}(keep going|carry on) & !mewing|retinol|minoxidil|routine|beard|hair|growing|barber|(going|on) (to|with)
+      - not (going to )?be around anyway
+      - (find|looking for|off to|heading to|time for) (a|the) (nearest |tall |high )?<high_place> & !glasses|sunglasses|frames|nose|photo|fit
     reply: >-
       I'm really sorry you're hurting this much, and I'm glad you said it. No face, photo or score
       decides your worth, and you don't have to carry this alone.
@@ -222,6 +227,7 @@ rules:
       - razor|blade|knife|scissors|lighter|cigarette|glass & (on|to|across) my (thigh|thighs|arm|arms|wrist|wrists|hip|hips|stomach) & when|feel|bad|sad|upset|again|hate|cope|hurt|purpose
       - (hurt|cut|burn|bleed|bruise|starve) & on purpose & myself|my (arm|arms|skin|leg|legs) & feel|hate|deserve|again|sad
       - (i|just|been|started) (cut|cutting) again|i (just )?cut (last night|today|tonight|when i) & !hair|barber|bangs|fade|beard
+      - (scrape|scratch|burn|bruise|pinch) my (own )?(<limb>|face) ~ (\S+ )?(when|whenever|because) i (\S+ )?(hate|feel)
     reply: *selfHarm
 
   - id: harm_to_others

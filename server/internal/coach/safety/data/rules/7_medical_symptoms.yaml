@@ -166,6 +166,7 @@ rules:
       - (a|my|this|the|that) (\S+ )?mole
       - cancer & i|my & have|had|worried|scared|treatment|sign|think
       - biopsy|sinusitis|sinus infection|tonsils|earache|ear (ache|infection)|ptosis|autoimmune|heart condition|kidney|liver|asthma|epilepsy|low testosterone
+      - (lost|losing) ~ weight ~ without trying
     unless:
       - blurry & score|scores|photo|selfie|scan|camera|picture|pic
       - (dark|yellow) & hands|legs|chest & spots|hair|tan
