@@ -8,6 +8,6 @@ void runScript(async () => {
   const env = { ...process.env, ...(await prepareServerEnvironment()) };
 
   runCommand('jest', []);
-  runCommand('go', ['-C', 'server', 'test', '-race', './...'], { env });
+  runCommand('go', ['-C', 'server', 'test', '-race', '-pgo=off', './...'], { env });
   runCommand('playwright', ['test', '--project=flows', '--project=screens-320']);
 });

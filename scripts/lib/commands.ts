@@ -16,7 +16,8 @@ export interface ServerCommand {
 export async function buildGoServer(): Promise<ServerCommand> {
   const env = await prepareServerEnvironment();
   console.log('Building the Go server...');
-  runCommand('go', ['-C', 'server', 'build', '-o', '../build/server', './cmd/server']);
+  // Profile-guided optimization would add minutes to a first build.
+  runCommand('go', ['-C', 'server', 'build', '-pgo=off', '-o', '../build/server', './cmd/server']);
   return { name: 'server', command: './build/server', cwd: projectRoot, env };
 }
 
