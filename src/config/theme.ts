@@ -9,7 +9,6 @@ export const colors = {
   borderStrong: 'rgba(255, 255, 255, 0.42)',
   imagePlaceholder: '#2A2A2A',
   tabBar: '#242424',
-  scrim: 'rgba(0, 0, 0, 0.6)',
   shadow: 'rgba(0, 0, 0, 0.45)',
   clear: 'transparent',
 
